@@ -1,0 +1,148 @@
+const path = require('node:path');
+const { defineConfig } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+
+// Each layer may import those after it.
+const LAYERS = [
+  'navigation',
+  'screens',
+  'fields',
+  'components',
+  'state',
+  'theme',
+  'i18n',
+  'application',
+  'db',
+  'platform',
+  'domain',
+];
+const SOURCE = ['App.tsx', 'index.ts', 'src/**/*.{ts,tsx}', 'modules/**/*.{ts,tsx}'];
+const TEST_SUPPORT = ['**/__tests__/**', 'src/test-utils/**', '**/*.fake.{ts,tsx}'];
+
+const forbid = (importers, imported, message) => ({
+  target: importers.map((layer) => `src/${layer}`),
+  from: imported.map((layer) => `src/${layer}`),
+  message,
+});
+
+const layerZones = [
+  ...LAYERS.slice(1).map((layer, index) =>
+    forbid([layer], LAYERS.slice(0, index + 1), `Imports point down: ${LAYERS.join(' > ')}.`)
+  ),
+  forbid(['screens', 'fields', 'components'], ['db'], 'Reach storage through a use case.'),
+  forbid(
+    ['theme', 'i18n'],
+    ['application', 'db', 'platform'],
+    'Theme and i18n import only the domain.'
+  ),
+];
+
+const CLOCK_MESSAGE = 'Read the time from the injected clock.';
+const clockReads = [
+  "MemberExpression[object.name='Date'][property.name='now']",
+  "NewExpression[callee.name='Date'][arguments.length=0]",
+  "CallExpression[callee.name='Date']",
+  "CallExpression[callee.name='dayjs'][arguments.length=0]",
+].map((selector) => ({ selector, message: CLOCK_MESSAGE }));
+
+const NETWORK_MESSAGE = 'Only the Drive client may use the network.';
+const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'WebTransport'];
+const NETWORK_MEMBERS = [
+  ...NETWORK_GLOBALS,
+  'sendBeacon',
+  'downloadAsync',
+  'downloadFileAsync',
+  'createDownloadResumable',
+  'createDownloadTask',
+  'DownloadResumable',
+  'DownloadTask',
+  'upload',
+  'uploadAsync',
+  'createUploadTask',
+  'UploadTask',
+];
+const networkName = `/^(${NETWORK_MEMBERS.join('|')})$/`;
+const networkCalls = [
+  `MemberExpression[property.name=${networkName}]`,
+  `MemberExpression[property.value=${networkName}]`,
+  `ObjectPattern > Property[key.name=${networkName}]`,
+  `ImportSpecifier[imported.name=${networkName}]`,
+  "[source.value='expo/fetch']",
+].map((selector) => ({ selector, message: NETWORK_MESSAGE }));
+
+const testSupportImports = [
+  {
+    selector: '[source.value=/test-utils|__tests__|\\.fake$/]',
+    message: 'Fakes and test helpers never ship.',
+  },
+];
+
+const restrictSyntax = (...lists) => ({
+  'no-restricted-syntax': ['error', ...testSupportImports, ...lists.flat()],
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist', 'ios', 'android', 'test-results', 'coverage', '.cache', '.expo'] },
+  expoConfig,
+  {
+    files: ['**/*.{js,mjs,ts,tsx}'],
+    settings: {
+      'import/resolver': {
+        typescript: {
+          project: path.join(__dirname, 'tsconfig.json'),
+          extensions: ['.ts', '.tsx', '.js', '.json', '.ios.ts', '.ios.tsx', '.native.ts'],
+        },
+      },
+      // Following imports into libraries is slow, and the compiler checks those names.
+      'import/ignore': ['node_modules'],
+    },
+  },
+  {
+    files: ['*.js', '{jest,plugins,scripts,targets}/**/*.{js,mjs}'],
+    languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
+  },
+  { files: ['jest/**'], languageOptions: { globals: { jest: 'readonly', afterEach: 'readonly' } } },
+  {
+    files: SOURCE,
+    ignores: TEST_SUPPORT,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
+      'no-console': 'error',
+      'no-restricted-globals': [
+        'error',
+        ...NETWORK_GLOBALS.map((name) => ({ name, message: NETWORK_MESSAGE })),
+      ],
+      ...restrictSyntax(clockReads, networkCalls),
+    },
+  },
+  { files: ['src/platform/clock.ts'], rules: restrictSyntax(networkCalls) },
+  {
+    files: ['src/platform/sync/drive/**/*.ts'],
+    ignores: TEST_SUPPORT,
+    rules: { 'no-restricted-globals': 'off', ...restrictSyntax(clockReads) },
+  },
+  {
+    files: ['src/domain/**/*.{ts,tsx}'],
+    ignores: TEST_SUPPORT,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^@?(react|expo)($|[-/])',
+              message: 'The domain is plain TypeScript: no React, React Native or Expo.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    // `jest.mock` factories can only `require`.
+    files: TEST_SUPPORT,
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+]);
