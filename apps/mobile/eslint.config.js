@@ -82,7 +82,7 @@ const restrictSyntax = (...lists) => ({
 });
 
 module.exports = defineConfig([
-  { ignores: ['dist', 'ios', 'android', 'test-results', 'coverage', '.cache', '.expo'] },
+  { ignores: ['**/dist', 'ios', 'android', 'test-results', 'coverage', '.cache', '.expo'] },
   expoConfig,
   {
     files: ['**/*.{js,mjs,ts,tsx}'],
@@ -98,7 +98,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.js', '{jest,plugins,scripts,targets}/**/*.{js,mjs}'],
+    files: ['*.js', '{bench,jest,plugins,scripts,targets}/**/*.{js,mjs}'],
     languageOptions: { globals: { __dirname: 'readonly', Buffer: 'readonly' } },
   },
   { files: ['jest/**'], languageOptions: { globals: { jest: 'readonly', afterEach: 'readonly' } } },

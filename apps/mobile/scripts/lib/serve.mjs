@@ -17,8 +17,8 @@ function setHeaders(response, pathname) {
 
 /** Takes the port at once, and answers from the folder that `prepare` resolves to. */
 export async function serve(port, prepare) {
-  if (!/^\d+$/.test(port) || port < 1 || port > 65535) {
-    stop(`PORT must be a number from 1 to 65535, not "${port}".`);
+  if (!/^\d+$/.test(port) || port > 65535) {
+    stop(`PORT must be a number up to 65535, not "${port}".`);
   }
   const server = createServer().listen(Number(port), HOST);
   await once(server, 'listening').catch((error) =>
@@ -36,5 +36,5 @@ export async function serve(port, prepare) {
   });
   server.on('request', async (request, response) => (await handler)(request, response));
   await handler;
-  return { server, address: `http://${HOST}:${port}` };
+  return { server, url: new URL(`http://${HOST}:${server.address().port}`) };
 }
