@@ -1,0 +1,84 @@
+import { TYPE_RULES } from './promptTypes';
+import type { ValueFormat } from './promptTypes/rules';
+import {
+  isLater,
+  type AnswerValue,
+  type Entry,
+  type PromptDefinition,
+  type Stamped,
+} from './records';
+
+type Written = Pick<Entry, 'type' | 'value'>;
+
+/**
+ * An answer as the prompt's present control holds it, or null where it is read-only.
+ * An answer of the prompt's own type always fits, so narrowing a slider hides nothing.
+ */
+export function fittedValue(
+  prompt: PromptDefinition,
+  { type, value }: Written
+): AnswerValue | null {
+  if (value === null || type === prompt.type) return value;
+  const rules = TYPE_RULES[prompt.type];
+  if (rules.family === null || rules.family !== TYPE_RULES[type].family) return null;
+  const reshaped = rules.reshape?.(value) ?? value;
+  return rules.hasShape(reshaped) && !rules.problem?.(reshaped, prompt) ? reshaped : null;
+}
+
+export function fits(prompt: PromptDefinition, entry: Written): boolean {
+  return fittedValue(prompt, entry) !== null;
+}
+
+type Candidate = Stamped<Pick<Entry, 'type' | 'value' | 'source'>>;
+
+/** Of one prompt's entries on one day: the latest user answer that fits, else Health's value. */
+export function shownEntry<T extends Candidate>(
+  prompt: PromptDefinition,
+  entries: readonly T[]
+): T | null {
+  let shown: T | null = null;
+  for (const entry of entries) {
+    if (!fits(prompt, entry)) continue;
+    const wins =
+      shown === null ||
+      (entry.source === shown.source ? isLater(entry, shown) : entry.source === 'user');
+    if (wins) shown = entry;
+  }
+  return shown;
+}
+
+export function shownValue(
+  prompt: PromptDefinition,
+  entries: readonly Candidate[]
+): AnswerValue | null {
+  const entry = shownEntry(prompt, entries);
+  return entry && fittedValue(prompt, entry);
+}
+
+/** What a reread or an export lists for one prompt on one day: the shown answer, then the rest. */
+export function readableEntries<T extends Candidate>(
+  prompt: PromptDefinition,
+  entries: readonly T[]
+): T[] {
+  const shown = shownEntry(prompt, entries);
+  const others = entries.filter(
+    (entry) =>
+      entry !== shown && entry.value !== null && (entry.source === 'user' || !fits(prompt, entry))
+  );
+  return shown ? [shown, ...others] : others;
+}
+
+/** Blank text and an empty choice are no answer. 0 and "No" are answers. */
+export function isBlank(value: AnswerValue | null): boolean {
+  if (typeof value === 'string') return value.trim() === '';
+  return value === null || (Array.isArray(value) && value.length === 0);
+}
+
+export function sameValue(one: AnswerValue | null, other: AnswerValue | null): boolean {
+  return one === other || (Array.isArray(one) && JSON.stringify(one) === JSON.stringify(other));
+}
+
+/** An answer in words, in the form of the type that it was written under. */
+export function answerText(prompt: PromptDefinition, entry: Written, format: ValueFormat): string {
+  return entry.value === null ? '' : TYPE_RULES[entry.type].toText(entry.value, prompt, format);
+}

@@ -1,0 +1,4 @@
+/** What went wrong, in the words of whatever threw it. */
+export function causeOf(error: unknown): string {
+  return (error instanceof Error ? error.message : String(error)).replace(/^(Error: )+/, '');
+}

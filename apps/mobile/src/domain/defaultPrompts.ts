@@ -1,0 +1,28 @@
+import { defaultPromptId } from './ids';
+import { blankDefinition, newPrompt } from './prompts';
+import type { Prompt, PromptDefinition } from './records';
+
+export type DefaultPromptName =
+  'intentions' | 'gratitude' | 'todos' | 'meals' | 'movement' | 'mood' | 'thoughts';
+
+/** The words of the starting prompts, in the user's language. */
+export type DefaultPromptWords = {
+  labels: Record<DefaultPromptName, string>;
+  meals: string[];
+  minutes: string;
+};
+
+export function defaultPrompts(words: DefaultPromptWords, createdAt: number): Prompt[] {
+  const definitions: Record<DefaultPromptName, PromptDefinition> = {
+    intentions: blankDefinition('morning', 'paragraph'),
+    gratitude: blankDefinition('morning', 'paragraph'),
+    todos: blankDefinition('morning', 'checklist'),
+    meals: { ...blankDefinition('night', 'multiSelect'), options: words.meals },
+    movement: { ...blankDefinition('night', 'number'), unit: words.minutes },
+    mood: { ...blankDefinition('night', 'slider'), sliderMin: 1, sliderMax: 5, sliderStep: 1 },
+    thoughts: blankDefinition('night', 'paragraph'),
+  };
+  return (Object.keys(definitions) as DefaultPromptName[]).map((name) =>
+    newPrompt(defaultPromptId(name), { ...definitions[name], label: words.labels[name] }, createdAt)
+  );
+}

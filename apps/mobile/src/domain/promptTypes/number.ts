@@ -1,0 +1,14 @@
+import { lengthProblem, TEXT_LIMITS } from '../problems';
+import { isNumber, type PromptTypeRules } from './rules';
+
+export const number: PromptTypeRules<number> = {
+  family: 'numeric',
+  hasShape: isNumber,
+  toText: (value, { unit }, format) => format.number(value, unit),
+  toNumber: (value) => value,
+  healthKinds: ['sleepHours', 'steps', 'exerciseMinutes'],
+  definitionProblems: ({ unit, goal }) => ({
+    unit: lengthProblem(unit ?? '', TEXT_LIMITS.unit),
+    goal: goal !== null && goal <= 0 ? { code: 'goalNotPositive' } : null,
+  }),
+};

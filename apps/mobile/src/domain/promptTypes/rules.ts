@@ -1,0 +1,63 @@
+import { lengthProblem, TEXT_LIMITS, type Problem } from '../problems';
+import type { LocalDate } from '../days';
+import type { AnswerValue, HealthKind, PromptDefinition } from '../records';
+
+/** How values are spelled: for the user's locale on screen and in print, or plainly in a CSV. */
+export type ValueFormat = {
+  number: (value: number, unit: string | null) => string;
+  yesNo: (value: boolean) => string;
+  done: (value: boolean) => string;
+  time: (value: string) => string;
+  duration: (milliseconds: number) => string;
+  list: (values: string[]) => string;
+  photo: (photoId: string) => string;
+};
+
+export type DefinitionProblems = Partial<Record<keyof PromptDefinition, Problem | null>>;
+
+/** All that the journal knows about one prompt type, apart from its control. */
+export type PromptTypeRules<Value extends AnswerValue = AnswerValue> = {
+  /** Types of one family take over each other's answers where the value fits. */
+  family: 'text' | 'numeric' | 'boolean' | 'choice' | null;
+  hasShape(value: unknown): value is Value;
+  /** Why the prompt, as it is set up, does not take this value. */
+  problem?(value: Value, prompt: PromptDefinition): Problem | null;
+  /** Respells a value of the same family in this type's shape, without loss. */
+  reshape?(value: AnswerValue): AnswerValue;
+  toText(value: Value, prompt: PromptDefinition, format: ValueFormat): string;
+  /** Present on the types that are charted and compared. */
+  toNumber?(value: Value): number;
+  healthKinds?: readonly HealthKind[];
+  /** Fills in the settings that this type needs and the prompt does not have yet. */
+  startingSettings?(prompt: PromptDefinition, today: LocalDate): Partial<PromptDefinition>;
+  definitionProblems?(prompt: PromptDefinition): DefinitionProblems;
+};
+
+const MOST_OPTIONS = 400;
+
+export function isText(value: unknown): value is string {
+  return typeof value === 'string';
+}
+
+export function isNumber(value: unknown): value is number {
+  return Number.isFinite(value);
+}
+
+export function isBoolean(value: unknown): value is boolean {
+  return typeof value === 'boolean';
+}
+
+export function optionsProblem(options: string[], least: number): Problem | null {
+  if (options.length < least) return { code: 'needsOptions' };
+  if (options.length > MOST_OPTIONS) return { code: 'tooManyOptions', limit: MOST_OPTIONS };
+  const seen = new Set<string>();
+  for (const option of options) {
+    const key = option.trim().toLowerCase();
+    if (key === '') return { code: 'emptyOption' };
+    if (seen.has(key)) return { code: 'repeatedOption', option };
+    const tooLong = lengthProblem(option, TEXT_LIMITS.item);
+    if (tooLong) return tooLong;
+    seen.add(key);
+  }
+  return null;
+}

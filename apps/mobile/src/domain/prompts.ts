@@ -1,0 +1,68 @@
+import { SESSIONS, type LocalDate, type Session } from './days';
+import { requiredTextProblem, TEXT_LIMITS } from './problems';
+import { TYPE_RULES } from './promptTypes';
+import type { DefinitionProblems } from './promptTypes/rules';
+import type { Prompt, PromptDefinition, PromptOrder, PromptType } from './records';
+import { isDue } from './repeat';
+
+export function blankDefinition(session: Session, type: PromptType): PromptDefinition {
+  return {
+    session,
+    type,
+    label: '',
+    options: [],
+    sliderMin: null,
+    sliderMax: null,
+    sliderStep: null,
+    unit: null,
+    goal: null,
+    healthSource: null,
+    repeat: null,
+  };
+}
+
+/** The same prompt under another type, with the settings that this type needs filled in. */
+export function retyped<T extends PromptDefinition>(
+  prompt: T,
+  type: PromptType,
+  today: LocalDate
+): T {
+  return { ...prompt, type, ...TYPE_RULES[type].startingSettings?.(prompt, today) };
+}
+
+export function newPrompt(id: string, definition: PromptDefinition, createdAt: number): Prompt {
+  return { ...definition, id, removed: false, pastRepeats: [], removedPeriods: [], createdAt };
+}
+
+export function definitionProblems(prompt: PromptDefinition): DefinitionProblems {
+  return {
+    label: requiredTextProblem(prompt.label, TEXT_LIMITS.label),
+    ...TYPE_RULES[prompt.type].definitionProblems?.(prompt),
+  };
+}
+
+/** Morning, then night. A prompt that its session's order does not list yet goes last. */
+export function inJournalOrder<T extends Prompt>(prompts: T[], orders: PromptOrder[]): T[] {
+  return SESSIONS.flatMap((session) => {
+    const ids = orders.find((order) => order.session === session)?.promptIds ?? [];
+    const place = ({ id }: T): number => (ids.includes(id) ? ids.indexOf(id) : ids.length);
+    return prompts
+      .filter((prompt) => prompt.session === session)
+      .sort((a, b) => place(a) - place(b) || a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  });
+}
+
+export function activePrompts<T extends Prompt>(prompts: readonly T[], session?: Session): T[] {
+  return prompts.filter((prompt) => !prompt.removed && (!session || prompt.session === session));
+}
+
+/** What a session asks on a day: tasks appear only when they are due. */
+export function promptsOn<T extends Prompt>(
+  prompts: readonly T[],
+  date: LocalDate,
+  session: Session
+): T[] {
+  return activePrompts(prompts, session).filter(
+    (prompt) => prompt.type !== 'task' || isDue(prompt, date)
+  );
+}

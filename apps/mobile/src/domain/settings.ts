@@ -1,0 +1,32 @@
+import type { Session } from './days';
+
+export type ThemeChoice = 'system' | 'light' | 'dark';
+
+/** Settings belong to one device and do not sync. */
+export type Settings = {
+  userId: string | null;
+  syncEnabled: boolean;
+  lastSyncAt: number | null;
+  healthEnabled: boolean;
+  patternsEnabled: boolean;
+  widgetGoalPromptId: string | null;
+  /** The hour, from 0 to 6, at which today becomes yesterday. */
+  dayEndsAt: number;
+  theme: ThemeChoice;
+  appLock: boolean;
+  /** HH:MM, or null for no reminder. */
+  reminders: Record<Session, string | null>;
+};
+
+export const DEFAULT_SETTINGS: Settings = {
+  userId: null,
+  syncEnabled: false,
+  lastSyncAt: null,
+  healthEnabled: false,
+  patternsEnabled: false,
+  widgetGoalPromptId: null,
+  dayEndsAt: 0,
+  theme: 'system',
+  appLock: false,
+  reminders: { morning: null, night: null },
+};
