@@ -1,0 +1,44 @@
+import type { Journal } from '@/db/journal';
+import {
+  eraseEarlierVersion,
+  eraseVersionsKeptBefore,
+  readEarlierVersions,
+} from '@/db/repositories/earlierVersions';
+import { KEPT_FOR_MS, type EarlierVersion } from '@/domain/earlierVersions';
+import { photoFileName } from '@/domain/promptTypes/photo';
+import type { PhotoFiles } from '@/platform/photoFiles/types';
+
+import { keepVersion, type Slot } from './answers';
+import { removeUnusedPhotos } from './photos';
+
+export function listEarlierVersions(
+  journal: Journal,
+  { prompt, date }: Slot
+): Promise<EarlierVersion[]> {
+  return journal.read((sql) => readEarlierVersions(sql, prompt.id, date));
+}
+
+/** Keeps the text that a restored version is about to replace. */
+export function keepReplacedText(journal: Journal, slot: Slot, content: string): Promise<void> {
+  return journal.write((tx) =>
+    keepVersion(tx, slot, { kind: 'text', content, reason: 'replaced' })
+  );
+}
+
+export async function eraseVersion(
+  journal: Journal,
+  files: PhotoFiles,
+  version: EarlierVersion
+): Promise<void> {
+  await journal.write((tx) => eraseEarlierVersion(tx, version));
+  if (version.kind === 'photo') {
+    await removeUnusedPhotos(journal, files, [photoFileName(version.content)]);
+  }
+}
+
+/** Also removes the files of expired photos, and those that a kill left without a record. */
+export async function expireEarlierVersions(journal: Journal, files: PhotoFiles): Promise<void> {
+  const names = (await files.list()).map(({ name }) => name);
+  await journal.write((tx) => eraseVersionsKeptBefore(tx, tx.now - KEPT_FOR_MS));
+  await removeUnusedPhotos(journal, files, names);
+}

@@ -1,0 +1,121 @@
+/**
+ * Append only: a released migration never changes, and its number is its place in the list.
+ * `device` tables hold what must stay out of sync and of device backups. They live in a file of
+ * their own, which a restored phone lacks, so each file keeps its own version.
+ */
+export type Migration = { journal: string; device: (schema: string) => string };
+
+// `revision` numbers the local write that still has to reach the cloud; null came from there.
+const STAMP = `
+  id TEXT NOT NULL PRIMARY KEY,
+  updatedAt INTEGER NOT NULL,
+  deviceId TEXT NOT NULL,
+  deleted INTEGER NOT NULL,
+  revision INTEGER`;
+
+const ENTRY = `${STAMP},
+  date TEXT NOT NULL,
+  promptId TEXT NOT NULL,
+  type TEXT NOT NULL,
+  value TEXT NOT NULL,
+  question TEXT,
+  source TEXT NOT NULL`;
+
+const TRACK_OPEN_TODO = `BEGIN
+  DELETE FROM open_todos WHERE originId = NEW.originId;
+  INSERT INTO open_todos
+    SELECT originId FROM (
+      SELECT * FROM checklist_items WHERE originId = NEW.originId ORDER BY date DESC LIMIT 1
+    ) WHERE NOT done AND NOT deleted AND NOT standing;
+END`;
+
+const firstSchema: Migration = {
+  journal: `
+    CREATE TABLE journal_state (revision INTEGER NOT NULL);
+    INSERT INTO journal_state VALUES (0);
+
+    CREATE TABLE prompts (${STAMP},
+      session TEXT NOT NULL,
+      type TEXT NOT NULL,
+      label TEXT NOT NULL,
+      removed INTEGER NOT NULL,
+      options TEXT NOT NULL,
+      sliderMin TEXT NOT NULL,
+      sliderMax TEXT NOT NULL,
+      sliderStep TEXT NOT NULL,
+      unit TEXT,
+      goal TEXT NOT NULL,
+      healthSource TEXT,
+      repeat TEXT NOT NULL,
+      pastRepeats TEXT NOT NULL,
+      removedPeriods TEXT NOT NULL,
+      createdAt INTEGER NOT NULL
+    );
+
+    CREATE TABLE prompt_orders (${STAMP}, session TEXT NOT NULL, promptIds TEXT NOT NULL);
+
+    CREATE TABLE entries (${ENTRY});
+    CREATE INDEX entries_by_date ON entries (date, deleted);
+    CREATE INDEX entries_by_prompt ON entries (promptId, date);
+    CREATE INDEX entries_with_photo ON entries (value) WHERE type = 'photo';
+    CREATE INDEX entries_by_revision ON entries (revision) WHERE revision IS NOT NULL;
+
+    CREATE TABLE checklist_items (${STAMP},
+      promptId TEXT NOT NULL,
+      date TEXT NOT NULL,
+      text TEXT NOT NULL,
+      done INTEGER NOT NULL,
+      "order" INTEGER NOT NULL,
+      carriedFrom TEXT,
+      originId TEXT NOT NULL,
+      untouched INTEGER NOT NULL,
+      standing INTEGER NOT NULL
+    );
+    CREATE INDEX items_by_date ON checklist_items (date);
+    CREATE INDEX items_by_origin ON checklist_items (originId, date);
+    CREATE INDEX items_touched ON checklist_items (originId, date) WHERE NOT untouched;
+    CREATE INDEX items_by_revision ON checklist_items (revision) WHERE revision IS NOT NULL;
+
+    -- The to-dos whose last row is open, so that carrying never reads the whole past.
+    CREATE TABLE open_todos (originId TEXT PRIMARY KEY) WITHOUT ROWID;
+    CREATE TRIGGER item_added AFTER INSERT ON checklist_items ${TRACK_OPEN_TODO};
+    CREATE TRIGGER item_changed AFTER UPDATE ON checklist_items ${TRACK_OPEN_TODO};
+
+    CREATE TABLE stopwatch_runs (${STAMP},
+      promptId TEXT NOT NULL,
+      date TEXT NOT NULL,
+      startedAt INTEGER,
+      accumulatedMs INTEGER NOT NULL
+    );
+    CREATE INDEX runs_running ON stopwatch_runs (startedAt) WHERE startedAt IS NOT NULL;
+    CREATE INDEX runs_by_revision ON stopwatch_runs (revision) WHERE revision IS NOT NULL;
+
+    CREATE TABLE photos (${STAMP},
+      entryId TEXT NOT NULL,
+      localPath TEXT NOT NULL,
+      width INTEGER NOT NULL,
+      height INTEGER NOT NULL,
+      createdAt INTEGER NOT NULL
+    );
+    CREATE INDEX photos_by_revision ON photos (revision) WHERE revision IS NOT NULL;
+  `,
+  device: (schema) => `
+    CREATE TABLE ${schema}.device_state (key TEXT PRIMARY KEY, value TEXT NOT NULL);
+
+    CREATE TABLE ${schema}.health_entries (${ENTRY});
+    CREATE INDEX ${schema}.health_by_date ON health_entries (date, deleted);
+    CREATE INDEX ${schema}.health_by_prompt ON health_entries (promptId, date);
+
+    CREATE TABLE ${schema}.earlier_versions (
+      promptId TEXT NOT NULL,
+      date TEXT NOT NULL,
+      kind TEXT NOT NULL,
+      content TEXT NOT NULL,
+      reason TEXT NOT NULL,
+      keptAt INTEGER NOT NULL
+    );
+    CREATE INDEX ${schema}.earlier_by_answer ON earlier_versions (promptId, date);
+  `,
+};
+
+export const MIGRATIONS: readonly Migration[] = [firstSchema];

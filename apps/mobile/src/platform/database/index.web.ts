@@ -1,0 +1,28 @@
+import { connect, JOURNAL_FILE } from './connect';
+import type { OpenDatabase } from './types';
+
+/** Long enough that a reload, whose old page lets go at once, shows no notice. */
+const NOTICE_AFTER_MS = 400;
+
+/** Only one tab can hold SQLite's files. The lock is kept until the page goes away. */
+function takeJournalLock(onWaiting: () => void): Promise<void> {
+  const notice = setTimeout(onWaiting, NOTICE_AFTER_MS);
+  return new Promise((granted, failed) => {
+    navigator.locks
+      .request(JOURNAL_FILE, () => {
+        clearTimeout(notice);
+        granted();
+        return new Promise<never>(() => {});
+      })
+      .catch(failed);
+  });
+}
+
+let lock: Promise<void> | undefined;
+
+export const openDatabase: OpenDatabase = async (onWaiting) => {
+  await (lock ??= takeJournalLock(onWaiting));
+  // Asks the browser not to evict the journal when space runs low.
+  void navigator.storage.persist();
+  return connect(JOURNAL_FILE, null);
+};

@@ -1,0 +1,11 @@
+/** The app's photo folder. Names are relative, and come from `photoFileName`. */
+export type PhotoFiles = {
+  /** Replaces any file of that name, whole or not at all. */
+  write: (name: string, bytes: Uint8Array) => Promise<void>;
+  /** Null when the file is missing. */
+  read: (name: string) => Promise<Uint8Array | null>;
+  remove: (name: string) => Promise<void>;
+  list: () => Promise<{ name: string; size: number }[]>;
+  /** An address that an Image can show until `release`. Null when the file is missing. */
+  open: (name: string) => Promise<{ uri: string; release: () => void } | null>;
+};

@@ -1,0 +1,49 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  type ImagePickerAsset,
+} from 'expo-image-picker';
+
+import { discardCopy, readCopy } from './copies';
+import type { PhotoOrigin, PickedPhoto, PickOutcome } from './types';
+
+const LONGEST_SIDE = 2048;
+const JPEG_QUALITY = 0.82;
+
+/** Always re-encodes, which is what drops the location and every other tag. */
+async function reencoded({ uri }: ImagePickerAsset): Promise<PickedPhoto> {
+  const copies = [uri];
+  try {
+    const context = ImageManipulator.manipulate(uri);
+    // The picker's own figures can ignore the photo's rotation.
+    const { width, height } = await context.renderAsync();
+    if (Math.max(width, height) > LONGEST_SIDE) {
+      context.resize(width >= height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
+    }
+    const image = await context.renderAsync();
+    const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+    copies.push(saved.uri);
+    return { bytes: await readCopy(saved.uri), width: saved.width, height: saved.height };
+  } finally {
+    copies.forEach(discardCopy);
+  }
+}
+
+/** The library opens in the system's own picker, which hands over one photo and needs no permission. */
+export async function pick(origin: PhotoOrigin): Promise<PickOutcome> {
+  if (origin === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+    return { kind: 'denied' };
+  }
+  const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
+  return asset ? { kind: 'picked', photo: await reencoded(asset) } : { kind: 'cancelled' };
+}
+
+export async function recover(): Promise<PickedPhoto | null> {
+  const result = await getPendingResultAsync();
+  const asset = result && 'assets' in result ? result.assets?.[0] : undefined;
+  return asset ? reencoded(asset) : null;
+}

@@ -1,0 +1,13 @@
+export type PhotoOrigin = 'camera' | 'library';
+
+/** A JPEG of at most 2048 px on its longer side, without any of the original's tags. */
+export type PickedPhoto = { bytes: Uint8Array; width: number; height: number };
+
+export type PickOutcome =
+  { kind: 'picked'; photo: PickedPhoto } | { kind: 'cancelled' } | { kind: 'denied' };
+
+export type PhotoPicker = {
+  pick: (origin: PhotoOrigin) => Promise<PickOutcome>;
+  /** The photo that was being taken when Android ended the app, if there is one. */
+  recover: () => Promise<PickedPhoto | null>;
+};
