@@ -1,0 +1,5 @@
+export const settings = {
+  journal: 'Journal',
+  dayEndsAt: 'Day ends at',
+  midnight: 'Midnight',
+};

@@ -1,0 +1,22 @@
+import i18next from 'i18next';
+import { initReactI18next } from 'react-i18next';
+
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** English is the only language so far. Dates and numbers follow the device's locale. */
+export function startTranslations(): void {
+  void i18next.use(initReactI18next).init({
+    lng: 'en',
+    resources: { en: { translation: en } },
+    initAsync: false,
+    showSupportNotice: false,
+    // React shows values as text already.
+    interpolation: { escapeValue: false },
+  });
+}

@@ -1,0 +1,11 @@
+import { stopAll, type Job } from './job';
+
+const LOOK_EVERY_MS = 5000;
+
+export const followClock: Job = ({ ports, view }) => {
+  const timer = setInterval(view.refresh, LOOK_EVERY_MS);
+  return stopAll(
+    () => clearInterval(timer),
+    ports.watchForeground((active) => active && view.refresh())
+  );
+};

@@ -1,0 +1,32 @@
+import { useEffect } from 'react';
+import { useDebouncedCallback } from 'use-debounce';
+
+import type { Services } from '../services';
+import { carryForward } from './carryForward';
+import { followClock } from './followClock';
+import { stopAll } from './job';
+import { saveOnLeaving } from './saveOnLeaving';
+
+const AUTOSAVE_AFTER_MS = 500;
+
+export function useJobs(services: Services): void {
+  const { autosave, notices } = services;
+  const saveSoon = useDebouncedCallback(autosave.flush, AUTOSAVE_AFTER_MS);
+
+  useEffect(() => {
+    autosave.onStaged(saveSoon);
+    return () => autosave.onStaged(null);
+  }, [autosave, saveSoon]);
+
+  useEffect(() => {
+    const stops = [followClock, saveOnLeaving, carryForward].map((job) => job(services));
+    let stopped = false;
+    import('./later')
+      .then(({ startLaterJobs }) => stopped || stops.push(startLaterJobs(services)))
+      .catch(notices.fail);
+    return () => {
+      stopped = true;
+      stopAll(...stops)();
+    };
+  }, [services, notices]);
+}

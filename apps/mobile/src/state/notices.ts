@@ -1,0 +1,25 @@
+import { t } from 'i18next';
+import { createStore, type StoreApi } from 'zustand';
+
+import { causeOf } from '@/domain/causes';
+
+export type Notice = { message: string; action?: { label: string; run: () => Promise<void> } };
+
+/** Brief messages at the foot of the screen. */
+export type Notices = StoreApi<{ latest: Notice | null }> & {
+  show: (notice: Notice) => void;
+  offerUndo: (message: string, undo: () => Promise<void>) => void;
+  /** Tells the user that something failed, and why. Made for `.catch(notices.fail)`. */
+  fail: (error: unknown) => void;
+};
+
+export function createNotices(): Notices {
+  const store = createStore<{ latest: Notice | null }>(() => ({ latest: null }));
+  const show = (latest: Notice): void => store.setState({ latest });
+  return {
+    ...store,
+    show,
+    offerUndo: (message, run) => show({ message, action: { label: t('common.undo'), run } }),
+    fail: (error) => show({ message: t('common.failed', { cause: causeOf(error) }) }),
+  };
+}

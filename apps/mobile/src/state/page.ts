@@ -1,0 +1,52 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { readPage, type Page } from '@/application/page';
+import type { Journal } from '@/application/journal';
+import { causeOf } from '@/domain/causes';
+import type { LocalDate } from '@/domain/days';
+
+/** The prompts, and the one day that Today shows. Nothing here grows with the journal. */
+export type PageState = Page & { failure: string | null };
+
+export type PageStore = StoreApi<PageState> & { reload: () => Promise<void> };
+
+/** Keeps the old object where nothing changed, so that its card does not redraw. */
+function unlessEqual<T>(old: T | undefined, fresh: T): T {
+  return old !== undefined && JSON.stringify(old) === JSON.stringify(fresh) ? old : fresh;
+}
+
+function sharingUnchanged(old: Page, fresh: Page): Page {
+  const prompts = fresh.prompts.map((prompt) =>
+    unlessEqual(
+      old.prompts.find(({ id }) => id === prompt.id),
+      prompt
+    )
+  );
+  const records = Object.entries(fresh.records).map(([promptId, stored]) => [
+    promptId,
+    unlessEqual(old.records[promptId], stored),
+  ]);
+  return {
+    date: fresh.date,
+    prompts: unlessEqual(old.prompts, prompts),
+    records: Object.fromEntries(records),
+  };
+}
+
+/** The page keeps its day until the next has loaded, so no control ever shows an unloaded answer. */
+export async function loadPage(journal: Journal, wantedDate: () => LocalDate): Promise<PageStore> {
+  const first = await readPage(journal, wantedDate());
+  const store = createStore<PageState>(() => ({ ...first, failure: null }));
+
+  async function reload(): Promise<void> {
+    try {
+      const fresh = await readPage(journal, wantedDate());
+      store.setState({ ...sharingUnchanged(store.getState(), fresh), failure: null });
+    } catch (error) {
+      store.setState({ failure: causeOf(error) });
+    }
+  }
+
+  journal.subscribe(reload);
+  return { ...store, reload };
+}

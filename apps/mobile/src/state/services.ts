@@ -1,0 +1,60 @@
+import { applyEdit, type Edit } from '@/application/edits';
+import { openJournal, type Journal } from '@/application/journal';
+import { createFormats, type Formats } from '@/i18n/formats';
+import type { Ports } from '@/platform/ports';
+
+import { createAutosave, type Autosave } from './autosave';
+import { createDrafts, type Drafts } from './drafts';
+import { createNotices, type Notices } from './notices';
+import { loadPage, type PageStore } from './page';
+import { createSettings, type SettingsStore } from './settings';
+import { createView, type ViewStore } from './view';
+
+/** One open journal and the state around it. */
+export type Services = {
+  ports: Ports;
+  journal: Journal;
+  format: Formats;
+  notices: Notices;
+  settings: SettingsStore;
+  view: ViewStore;
+  page: PageStore;
+  autosave: Autosave;
+  drafts: Drafts;
+};
+
+export type HeldEdits = { at: number; edits: Edit[] };
+
+async function saveLastWords(journal: Journal, { lastWords }: Ports): Promise<void> {
+  const held: HeldEdits | null = JSON.parse(lastWords.held() ?? 'null');
+  if (!held) return;
+  for (const edit of held.edits) await applyEdit(journal, edit, held.at);
+  lastWords.hold(null);
+}
+
+/** `onWaiting` is called if another window holds the journal. */
+export async function openServices(ports: Ports, onWaiting: () => void): Promise<Services> {
+  const connecting = ports.openDatabase(onWaiting);
+  // Built while the database opens.
+  const format = createFormats(ports.locale());
+  const journal = await openJournal(await connecting, ports);
+  await saveLastWords(journal, ports);
+
+  const notices = createNotices();
+  const { settingsStorage, clock } = ports;
+  const settings = createSettings(settingsStorage, await settingsStorage.load(), notices.fail);
+  const view = createView(clock, () => settings.getState().dayEndsAt);
+  const page = await loadPage(journal, () => view.getState().date);
+  const autosave = createAutosave(journal);
+  const drafts = createDrafts(autosave, clock);
+
+  settings.subscribe(view.refresh);
+  view.subscribe(({ date, session }, before) => {
+    if (date !== before.date || session !== before.session) void autosave.flush();
+    if (date !== before.date) void page.reload();
+  });
+  journal.subscribe(({ fromCloud }) => {
+    if (fromCloud) drafts.reassert();
+  });
+  return { ports, journal, format, notices, settings, view, page, autosave, drafts };
+}

@@ -1,0 +1,49 @@
+export type Colors = Record<
+  | 'page'
+  | 'card'
+  | 'field'
+  | 'text'
+  | 'muted'
+  | 'accent'
+  | 'onAccent'
+  | 'accentWash'
+  | 'error'
+  | 'line'
+  | 'outline'
+  | 'scrim',
+  string
+>;
+
+export type Scheme = 'light' | 'dark';
+
+/** Every text colour keeps a contrast of 4.5 or more on page, card, field and the accent's wash. */
+export const COLORS: Record<Scheme, Colors> = {
+  light: {
+    page: '#fbfbf9',
+    card: '#f1efec',
+    field: '#eceae7',
+    text: '#1b1b1b',
+    muted: '#636363',
+    accent: '#00704e',
+    onAccent: '#ffffff',
+    accentWash: '#dcebe3',
+    error: '#c0262d',
+    line: '#dedbd6',
+    outline: '#8a8782',
+    scrim: 'rgba(0, 0, 0, 0.4)',
+  },
+  dark: {
+    page: '#121212',
+    card: '#232323',
+    field: '#2b2b2b',
+    text: '#eaeaea',
+    muted: '#a1a1a1',
+    accent: '#2fc795',
+    onAccent: '#121212',
+    accentWash: '#1b362d',
+    error: '#ff7b7f',
+    line: '#3a3a3a',
+    outline: '#7c7c7c',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+  },
+};

@@ -1,0 +1,40 @@
+import { Platform, type TextStyle } from 'react-native';
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+
+export const RADIUS = { field: 12, card: 16, pill: 24 };
+
+export const SIZE = {
+  touch: 48,
+  row: 56,
+  icon: 24,
+  smallIcon: 18,
+  thumb: 20,
+  day: 40,
+  picture: 48,
+  /** The widest that one column of content gets. */
+  column: 640,
+  dialog: 480,
+  /** From this window width, Morning and Night stand side by side. */
+  twoColumns: 700,
+};
+
+/** A length that grows with the user's text size. Phones scale text themselves; browsers scale rem. */
+function scalable(points: number): number {
+  return Platform.OS === 'web' ? (`${points / 16}rem` as unknown as number) : points;
+}
+
+function face(size: number, lineHeight: number, fontWeight: TextStyle['fontWeight']): TextStyle {
+  return { fontSize: scalable(size), lineHeight: scalable(lineHeight), fontWeight };
+}
+
+export const TYPE = {
+  title: face(24, 30, '700'),
+  /** A number that is the answer. */
+  figure: { ...face(24, 32, '600'), fontVariant: ['tabular-nums'] } satisfies TextStyle,
+  heading: face(18, 24, '600'),
+  body: face(16, 24, '400'),
+  strong: face(16, 22, '600'),
+  caption: face(13, 18, '400'),
+  label: face(13, 18, '600'),
+};
