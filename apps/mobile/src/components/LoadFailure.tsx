@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+export function LoadFailure({
+  cause,
+  onRetry,
+}: {
+  cause: string;
+  onRetry: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon="alert-circle-outline" title={t('common.couldNotLoad')} hint={cause}>
+      <Button look="tonal" label={t('common.tryAgain')} onPress={onRetry} />
+    </EmptyState>
+  );
+}

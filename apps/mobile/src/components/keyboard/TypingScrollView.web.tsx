@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { ScrollView, type ScrollViewProps, type ViewStyle } from 'react-native';
+
+import { SIZE } from '@/theme';
+
+const CARET_ROOM = { scrollPaddingBottom: SIZE.row } as ViewStyle;
+
+/** The browser follows the caret. The padding keeps it off the bottom edge. */
+export function TypingScrollView({ style, ...props }: ScrollViewProps): ReactElement {
+  return <ScrollView keyboardShouldPersistTaps="handled" {...props} style={[CARET_ROOM, style]} />;
+}

@@ -1,0 +1,45 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
+
+import type { SheetFrameProps } from './types';
+
+/** A modal, because the library's browser sheet cannot be given a name for screen readers. */
+export function SheetFrame({ title, closing, onClosed, children }: SheetFrameProps): ReactElement {
+  const styles = useStyles();
+  const wide = useWindowDimensions().width >= SIZE.twoColumns;
+  const closed = useEffectEvent(onClosed);
+  useEffect(() => {
+    if (closing) closed();
+  }, [closing]);
+  return (
+    <Modal transparent visible={!closing} aria-label={title} onRequestClose={onClosed}>
+      <View style={[styles.scrim, wide && styles.centred]}>
+        <View style={[styles.sheet, wide && styles.floating]}>{children}</View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClosed} style={StyleSheet.absoluteFill} />
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    backgroundColor: colors.scrim,
+  },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    zIndex: 1,
+    width: '100%',
+    paddingTop: SPACE.sm,
+    borderTopLeftRadius: RADIUS.pill,
+    borderTopRightRadius: RADIUS.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.page,
+  },
+  floating: { maxWidth: SIZE.dialog, borderRadius: RADIUS.pill },
+}));

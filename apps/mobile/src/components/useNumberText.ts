@@ -1,0 +1,73 @@
+import { useRef, useState } from 'react';
+import { Platform, type TextInputProps } from 'react-native';
+
+import { readNumber, type Reading } from '@/domain/numbers';
+import type { Problem } from '@/domain/problems';
+import { useServices } from '@/state/context';
+
+export type NumberTextOptions = {
+  value: number | null;
+  onChange: (value: number | null) => void;
+  onFinish?: () => void;
+  check?: (value: number) => Problem | null;
+  /** What unreadable text falls back to. The value from before the typing, unless given. */
+  fallback?: number | null;
+  /** Another spelling than a decimal number. */
+  spelling?: { read: (text: string) => Reading; write: (value: number) => string };
+};
+
+export type NumberText = {
+  /** Spread these on a TextField. */
+  field: TextInputProps & { value: string; onChangeText: (text: string) => void; invalid: boolean };
+  message: string | null;
+  /** Drops the typed text, for when a button sets the value. */
+  reset: () => void;
+};
+
+type Typed = { text: string; problem: Problem | null; quiet: boolean; gave: number | null };
+
+/** Keeps half-typed text apart from the number that is saved. */
+export function useNumberText(options: NumberTextOptions): NumberText {
+  const { value, onChange, onFinish, check, spelling, fallback = value } = options;
+  const { format } = useServices();
+  const [latest, setTyped] = useState<Typed | null>(null);
+  const [focused, setFocused] = useState(false);
+  const before = useRef(fallback);
+  // Once the value moves on without the field, as after Clear, its text is out of date.
+  const typed = latest && (focused || latest.gave === value) ? latest : null;
+
+  function onChangeText(text: string): void {
+    if (!typed) before.current = fallback;
+    const reading = spelling?.read(text) ?? readNumber(text, format.locale.decimalMark);
+    const number = reading.kind === 'number' ? reading.value : null;
+    const problem =
+      'problem' in reading ? reading.problem : number === null ? null : (check?.(number) ?? null);
+    // The "1" on the way to a refused "15" must not stay as the answer.
+    const gave = problem ? before.current : number;
+    setTyped({ text, problem, quiet: reading.kind === 'partial', gave });
+    onChange(gave);
+  }
+
+  function onBlur(): void {
+    setFocused(false);
+    setTyped(typed?.problem ? { ...typed, quiet: false } : null);
+    onFinish?.();
+  }
+
+  const message = typed?.problem && !typed.quiet ? format.problem(typed.problem) : null;
+  const shown = value === null ? '' : (spelling?.write ?? format.editable)(value);
+  return {
+    message,
+    reset: () => setTyped(null),
+    field: {
+      value: typed?.text ?? shown,
+      invalid: message !== null,
+      // Android's decimal pad has no minus sign, and its numeric one does.
+      keyboardType: Platform.OS === 'android' ? 'numeric' : 'decimal-pad',
+      selectTextOnFocus: true,
+      onChangeText,
+      onFocus: () => setFocused(true),
+      onBlur,
+    },
+  };
+}

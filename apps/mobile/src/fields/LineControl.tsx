@@ -1,0 +1,24 @@
+import { useContext, type ReactElement } from 'react';
+
+import { TEXT_LIMITS } from '@/domain/problems';
+
+import { AnswerTextField } from './AnswerTextField';
+import { FieldChainContext } from './fieldChain';
+import type { ControlProps } from './types';
+
+export function LineControl({ prompt, answer }: ControlProps<string>): ReactElement {
+  const { focusNext } = useContext(FieldChainContext);
+  return (
+    <AnswerTextField
+      prompt={prompt}
+      answer={answer}
+      limit={TEXT_LIMITS.line}
+      onChangeText={(text) => answer.change(text.replace(/[\r\n]+/g, ' '))}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      // The browser's field knows only this older name for "Return submits".
+      blurOnSubmit
+      onSubmitEditing={focusNext}
+    />
+  );
+}

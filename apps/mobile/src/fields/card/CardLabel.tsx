@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { isBlank } from '@/domain/answers';
+import { TYPE_RULES } from '@/domain/promptTypes';
+import { useServices } from '@/state/context';
+import { RADIUS, SPACE, themedStyles } from '@/theme';
+
+import { fieldStyles } from '../styles';
+import type { ControlProps } from '../types';
+
+/** The question. A screen reader hears it with the value, or with "not answered". */
+export function CardLabel({ prompt, answer }: Omit<ControlProps, 'date'>): ReactElement {
+  const { t } = useTranslation();
+  const { format } = useServices();
+  const styles = useStyles();
+  const rules = TYPE_RULES[prompt.type];
+
+  function spokenValue(): string {
+    if (prompt.type === 'checklist' && answer.stored.items.length > 0) return t('card.isAnswered');
+    if (answer.value === null || isBlank(answer.value)) return t('card.notAnswered');
+    // A text field reads out its own text.
+    return rules.family === 'text'
+      ? t('card.isAnswered')
+      : rules.toText(answer.value, prompt, format);
+  }
+
+  return (
+    <View style={styles.label}>
+      <Text
+        variant="strong"
+        tone="muted"
+        level={2}
+        aria-label={t('card.spoken', { label: prompt.label, value: spokenValue() })}
+        style={fieldStyles.shrink}
+      >
+        {prompt.label}
+      </Text>
+      {answer.fromHealth && (
+        <Text variant="caption" tone="accent" style={styles.badge}>
+          {t('card.fromHealth')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  label: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  badge: {
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.field,
+    overflow: 'hidden',
+    backgroundColor: colors.accentWash,
+  },
+}));

@@ -1,0 +1,55 @@
+import type { AnswerValue, PromptType } from '@/domain/records';
+
+import { ChecklistControl } from './checklist/ChecklistControl';
+import { CounterControl } from './CounterControl';
+import { DailyQuestionControl } from './DailyQuestionControl';
+import { LineControl } from './LineControl';
+import { MultiSelectControl } from './MultiSelectControl';
+import { NumberControl } from './NumberControl';
+import { ParagraphControl } from './ParagraphControl';
+import { PhotoControl } from './PhotoControl';
+import { SingleSelectControl } from './SingleSelectControl';
+import { SliderControl } from './slider/SliderControl';
+import { StopwatchControl } from './StopwatchControl';
+import { TaskControl } from './TaskControl';
+import { TimeControl } from './TimeControl';
+import type { Field } from './types';
+import { YesNoControl } from './YesNoControl';
+
+/** A control only ever gets a value that its type's rules have fitted to it. */
+function field<Value extends AnswerValue>(description: Field<Value>): Field {
+  return description as unknown as Field;
+}
+
+export const FIELDS: Record<PromptType, Field> = {
+  paragraph: field({ Control: ParagraphControl, icon: 'text' }),
+  line: field({ Control: LineControl, icon: 'text-short' }),
+  number: field({ Control: NumberControl, icon: 'numeric', options: 'unitAndGoal' }),
+  slider: field({ Control: SliderControl, icon: 'tune-variant', options: 'scale' }),
+  yesNo: field({ Control: YesNoControl, icon: 'thumbs-up-down-outline' }),
+  singleSelect: field({
+    Control: SingleSelectControl,
+    icon: 'radiobox-marked',
+    options: 'choices',
+  }),
+  multiSelect: field({
+    Control: MultiSelectControl,
+    icon: 'checkbox-multiple-marked-outline',
+    options: 'choices',
+  }),
+  checklist: field({
+    Control: ChecklistControl,
+    icon: 'format-list-checks',
+    options: 'standingItems',
+  }),
+  time: field({ Control: TimeControl, icon: 'clock-outline' }),
+  counter: field({ Control: CounterControl, icon: 'counter' }),
+  photo: field({ Control: PhotoControl, icon: 'camera-outline' }),
+  stopwatch: field({ Control: StopwatchControl, icon: 'timer-outline' }),
+  dailyQuestion: field({
+    Control: DailyQuestionControl,
+    icon: 'comment-question-outline',
+    options: 'questions',
+  }),
+  task: field({ Control: TaskControl, icon: 'repeat', options: 'repeat', ownsLabel: true }),
+};

@@ -1,0 +1,31 @@
+import type { RefCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { useNumberText, type NumberText, type NumberTextOptions } from '@/components/useNumberText';
+import { TYPE_RULES } from '@/domain/promptTypes';
+
+import { useMainField } from './fieldChain';
+import type { ControlProps } from './types';
+
+type AnswerNumber = NumberText & { field: { label: string; ref: RefCallback<TextInput> } };
+
+/** The typeable number of a card, checked by the rules of its prompt's type. */
+export function useAnswerNumber(
+  { prompt, answer }: ControlProps<number>,
+  spelling?: NumberTextOptions['spelling']
+): AnswerNumber {
+  const { t } = useTranslation();
+  const ref = useMainField(prompt.id);
+  const text = useNumberText({
+    value: answer.value,
+    // Falling back to Health's value would turn it into the user's.
+    fallback: answer.fromHealth ? null : answer.value,
+    onChange: (value) => answer.change(value),
+    onFinish: answer.finish,
+    check: (value) => TYPE_RULES[prompt.type].problem?.(value, prompt) ?? null,
+    spelling,
+  });
+  const field = { ...text.field, ref, label: prompt.label, placeholder: t('fields.noNumber') };
+  return { ...text, field };
+}
