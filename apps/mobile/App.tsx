@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+
+import { startTranslations } from '@/i18n';
+import { Root } from '@/navigation/Root';
+import { devicePorts } from '@/platform/ports';
+import { launch } from '@/state/launch';
+
+const launched = launch(devicePorts);
+startTranslations();
 
 export function App(): ReactElement {
-  return <View />;
+  return <Root launch={launched} />;
 }

@@ -10,3 +10,6 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
+
+// The phones' sheet is native. Its browser twin behaves the same, and can be pressed in a test.
+jest.mock('@/components/sheet/SheetFrame', () => require('@/components/sheet/SheetFrame.web'));

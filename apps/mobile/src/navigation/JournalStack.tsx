@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useContext, type ReactElement } from 'react';
+
+import type { StackRoutes } from '@/screens/routes';
+import { useServices } from '@/state/context';
+import { SchemeContext, useColors } from '@/theme';
+
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function JournalStack(): ReactElement {
+  const { drafts, autosave } = useServices();
+  const { page } = useColors();
+  const dark = useContext(SchemeContext) === 'dark';
+
+  function saveOnLeaving(): void {
+    drafts.closeAll();
+    void autosave.flush();
+  }
+
+  return (
+    <NavigationContainer
+      theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ enabled: false }}
+      onStateChange={saveOnLeaving}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

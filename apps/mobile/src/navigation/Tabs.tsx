@@ -1,0 +1,31 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import { deferred } from '@/components/deferred';
+import type { TabRoutes } from '@/screens/routes';
+import { TodayScreen } from '@/screens/today/TodayScreen';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const History = deferred(
+  async () => (await import('@/screens/history/HistoryScreen')).HistoryScreen
+);
+const Insights = deferred(
+  async () => (await import('@/screens/insights/InsightsScreen')).InsightsScreen
+);
+const Settings = deferred(
+  async () => (await import('@/screens/settings/SettingsScreen')).SettingsScreen
+);
+
+export function Tabs(): ReactElement {
+  return (
+    <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Today" component={TodayScreen} />
+      <Tab.Screen name="History" component={History} />
+      <Tab.Screen name="Insights" component={Insights} />
+      <Tab.Screen name="Settings" component={Settings} />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Standstill } from '@/components/Standstill';
+import type { LaunchState } from '@/state/launch';
+
+type Props = { state: Exclude<LaunchState, { stage: 'open' | 'opening' }>; onRetry: () => void };
+
+export function NotOpenScreen({ state, onRetry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const words = { title: t(`launch.${state.stage}`), hint: t(`launch.${state.stage}Hint`) };
+  if (state.stage === 'openElsewhere') return <Standstill icon="tab" {...words} />;
+  return (
+    <Standstill
+      icon="alert-circle-outline"
+      {...words}
+      cause={state.cause}
+      onRetry={state.stage === 'unreadable' ? onRetry : undefined}
+    />
+  );
+}

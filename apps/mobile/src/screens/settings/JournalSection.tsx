@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Section } from '@/components/Section';
+
+import { DayEndRow } from './DayEndRow';
+
+export function JournalSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.journal')}>
+      <Card rows>
+        <DayEndRow />
+      </Card>
+    </Section>
+  );
+}

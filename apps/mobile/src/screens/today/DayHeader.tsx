@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { deferred } from '@/components/deferred';
+import { Icon } from '@/components/Icon';
+import { IconButton } from '@/components/IconButton';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { daysBetween, type LocalDate } from '@/domain/days';
+import { useServices, useToday } from '@/state/context';
+import { SIZE, SPACE } from '@/theme';
+
+import { SaveSign } from './SaveSign';
+
+const Calendar = deferred(async () => (await import('./CalendarSheet')).CalendarSheet);
+
+type Props = { date: LocalDate; onEditQuestions: () => void };
+
+export function DayHeader({ date, onEditQuestions }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { view, format } = useServices();
+  const today = useToday();
+  const [choosing, setChoosing] = useState(false);
+  const title = format.date(date, 'brief');
+  const when =
+    [t('today.today'), t('today.yesterday')][daysBetween(date, today)] ?? date.slice(0, 4);
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.date}>
+        <View role="heading" aria-level={1}>
+          <Touchable
+            label={t('today.openCalendar', { date: title })}
+            onPress={() => setChoosing(true)}
+            style={styles.dateButton}
+          >
+            <Text variant="title" style={styles.title}>
+              {title}
+            </Text>
+            <Icon name="chevron-down" tone="muted" size={SIZE.smallIcon} />
+          </Touchable>
+        </View>
+        <View style={styles.caption}>
+          <Text variant="caption" tone="muted">
+            {when} · <SaveSign />
+          </Text>
+        </View>
+      </View>
+      <View style={styles.buttons}>
+        <IconButton
+          icon="chevron-left"
+          label={t('today.previousDay')}
+          onPress={() => view.step(-1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('today.nextDay')}
+          disabled={date >= today}
+          onPress={() => view.step(1)}
+        />
+        <IconButton
+          icon="playlist-edit"
+          label={t('today.editQuestions')}
+          onPress={onEditQuestions}
+        />
+      </View>
+      {choosing && <Calendar date={date} onClosed={() => setChoosing(false)} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+  },
+  date: { flexGrow: 1, maxWidth: '100%' },
+  // The caption lies over the foot of the button, which makes the two one target for a thumb.
+  dateButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-start',
+    gap: SPACE.xs,
+    maxWidth: '100%',
+    paddingBottom: SIZE.smallIcon,
+  },
+  caption: { marginTop: -SIZE.smallIcon, pointerEvents: 'none' },
+  title: { flexShrink: 1 },
+  buttons: { flexDirection: 'row', marginEnd: -SPACE.sm },
+});

@@ -1,0 +1,57 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { EmptyState } from '@/components/EmptyState';
+import { Icon } from '@/components/Icon';
+import { SESSION_ICONS } from '@/components/sessionIcons';
+import { Text } from '@/components/Text';
+import type { LocalDate, Session } from '@/domain/days';
+import { promptsOn } from '@/domain/prompts';
+import { PromptCard } from '@/fields/card/PromptCard';
+import { usePrompts } from '@/state/context';
+import { SPACE } from '@/theme';
+
+import { SessionProgress } from './SessionProgress';
+
+type Props = {
+  date: LocalDate;
+  session: Session;
+  titled: boolean;
+  onEdit: (promptId: string) => void;
+};
+
+export function SessionColumn({ date, session, titled, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const all = usePrompts();
+  const prompts = useMemo(() => promptsOn(all, date, session), [all, date, session]);
+  return (
+    <View style={styles.column}>
+      {titled && (
+        <View style={styles.title}>
+          <Icon name={SESSION_ICONS[session]} tone="accent" />
+          <Text variant="heading" level={2}>
+            {t(`sessions.${session}`)}
+          </Text>
+        </View>
+      )}
+      {prompts.length === 0 ? (
+        <EmptyState
+          icon={SESSION_ICONS[session]}
+          title={t('today.nothingAsked')}
+          hint={t('today.nothingAskedHint')}
+        />
+      ) : (
+        <SessionProgress prompts={prompts} />
+      )}
+      {prompts.map((prompt) => (
+        <PromptCard key={prompt.id} prompt={prompt} date={date} onEdit={onEdit} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { flex: 1, gap: SPACE.md },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { ProgressBar } from '@/components/ProgressBar';
+import { Text } from '@/components/Text';
+import { isAnswered, NOTHING_STORED } from '@/domain/dayRecords';
+import type { Prompt } from '@/domain/records';
+import { useServices } from '@/state/context';
+import { SPACE } from '@/theme';
+
+export function SessionProgress({ prompts }: { prompts: Prompt[] }): ReactElement {
+  const { t } = useTranslation();
+  const answered = useStore(
+    useServices().page,
+    ({ records }) =>
+      prompts.filter((prompt) => isAnswered(prompt, records[prompt.id] ?? NOTHING_STORED)).length
+  );
+  const text = t('today.answered', { answered, total: prompts.length });
+  return (
+    <View style={styles.progress}>
+      <Text aria-hidden variant="caption" tone="muted">
+        {text}
+      </Text>
+      <View style={styles.bar}>
+        <ProgressBar label={text} fraction={answered / prompts.length} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  bar: { flex: 1 },
+});

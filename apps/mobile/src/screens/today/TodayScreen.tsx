@@ -1,0 +1,83 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { TypingScrollView } from '@/components/keyboard/TypingScrollView';
+import { ScreenFrame } from '@/components/Screen';
+import { SessionSwitch } from '@/components/SessionSwitch';
+import { SESSIONS } from '@/domain/days';
+import { createFieldChain, FieldChainContext } from '@/fields/fieldChain';
+import { useServices } from '@/state/context';
+import { SIZE, SPACE } from '@/theme';
+
+import { DayHeader } from './DayHeader';
+import { DayNotices } from './DayNotices';
+import { SessionColumn } from './SessionColumn';
+
+export function TodayScreen(): ReactElement {
+  const { view, page, ports } = useServices();
+  const navigation = useNavigation();
+  const inFront = useIsFocused();
+  const date = useStore(page, (loaded) => loaded.date);
+  const session = useStore(view, (state) => state.session);
+  const wide = useWindowDimensions().width >= SIZE.twoColumns;
+  const chain = useMemo(
+    () => createFieldChain(() => page.getState().prompts.map(({ id }) => id)),
+    [page]
+  );
+  const editPrompt = useCallback(
+    (promptId: string) => navigation.navigate('PromptEditor', { promptId }),
+    [navigation]
+  );
+
+  useEffect(() => {
+    if (!inFront) return;
+    return ports.watchShortcuts((shortcut) =>
+      shortcut === 'nextField' ? chain.focusNext() : view.step(shortcut === 'nextDay' ? 1 : -1)
+    );
+  }, [inFront, ports, chain, view]);
+
+  const width = wide ? styles.wide : styles.narrow;
+  return (
+    <ScreenFrame>
+      <View style={[styles.page, width]}>
+        <DayHeader
+          date={date}
+          onEditQuestions={() => navigation.navigate('EditQuestions', { session })}
+        />
+        <DayNotices date={date} />
+      </View>
+      <FieldChainContext value={chain}>
+        {/* The key starts each day and session at the top, with no half-typed text left over. */}
+        <TypingScrollView
+          key={wide ? date : date + session}
+          contentContainerStyle={[styles.page, width, styles.columns]}
+        >
+          {(wide ? SESSIONS : [session]).map((shown) => (
+            <SessionColumn
+              key={shown}
+              date={date}
+              session={shown}
+              titled={wide}
+              onEdit={editPrompt}
+            />
+          ))}
+        </TypingScrollView>
+      </FieldChainContext>
+      {!wide && (
+        <View style={[styles.page, width, styles.switch]}>
+          <SessionSwitch session={session} onChange={(chosen) => view.show({ session: chosen })} />
+        </View>
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.lg },
+  narrow: { maxWidth: SIZE.column },
+  wide: { maxWidth: SIZE.column * 2, paddingHorizontal: SPACE.xl },
+  columns: { flexDirection: 'row', gap: SPACE.xl, paddingBottom: SPACE.lg },
+  switch: { paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createDefaultPrompts } from '@/application/firstLaunch';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { ScreenFrame } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { defaultPromptWords } from '@/i18n/defaultPromptWords';
+import { useServices } from '@/state/context';
+import { SIZE, SPACE } from '@/theme';
+
+export function WelcomeScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { journal, notices } = useServices();
+  const { bottom } = useSafeAreaInsets();
+
+  function begin(): void {
+    createDefaultPrompts(journal, defaultPromptWords()).catch(notices.fail);
+  }
+
+  return (
+    <ScreenFrame>
+      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
+        <View style={styles.promise}>
+          <View style={styles.marks}>
+            <Icon name="weather-sunset-up" tone="accent" size={SIZE.picture} />
+            <Icon name="weather-night" tone="accent" size={SIZE.picture} />
+          </View>
+          <Text variant="title" level={1}>
+            {t('common.appName')}
+          </Text>
+          <Text tone="muted">{t('welcome.tagline')}</Text>
+          <Card rows>
+            <Row
+              icon="cellphone-lock"
+              label={t('welcome.onDevice')}
+              detail={t('welcome.onDeviceDetail')}
+            />
+            <Row
+              icon="eye-off-outline"
+              label={t('welcome.noTracking')}
+              detail={t('welcome.noTrackingDetail')}
+            />
+            <Row
+              icon="cloud-off-outline"
+              label={t('welcome.offline')}
+              detail={t('welcome.offlineDetail')}
+            />
+          </Card>
+        </View>
+        <Button label={t('welcome.withoutSync')} onPress={begin} />
+      </ScrollView>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: SIZE.dialog,
+    alignSelf: 'center',
+    gap: SPACE.md,
+    padding: SPACE.xl,
+  },
+  promise: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
+  marks: { flexDirection: 'row', gap: SPACE.sm },
+});

@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+
+import { putAnswer } from '@/application/answers';
+import { createDefaultPrompts } from '@/application/firstLaunch';
+import { openJournal, type Journal } from '@/db/journal';
+import { readPromptDay } from '@/db/repositories/days';
+import { readPrompts } from '@/db/repositories/prompts';
+import { shownValue } from '@/domain/answers';
+import type { LocalDate } from '@/domain/days';
+import { blankDefinition, newPrompt, retyped } from '@/domain/prompts';
+import type { AnswerValue, Prompt, PromptType } from '@/domain/records';
+import { defaultPrompts as words } from '@/i18n/en/launch';
+import { fakeClock } from '@/platform/clock.fake';
+
+import { testDatabase } from './sqlite';
+
+/** A journal on real SQL, without screens. It has the default prompts unless `empty`. */
+export async function testJournal({
+  clock = fakeClock(),
+  database = testDatabase(),
+  newId = (): string => randomUUID(),
+  empty = false,
+} = {}) {
+  const journal = await openJournal(database, { clock, newId });
+  if (!empty) await createDefaultPrompts(journal, words);
+  return { journal, clock, database };
+}
+
+export async function promptNamed(journal: Journal, label: string) {
+  const prompt = (await journal.read(readPrompts)).find((candidate) => candidate.label === label);
+  if (!prompt) throw new Error(`No prompt is labelled ${label}`);
+  return prompt;
+}
+
+/** Stores a morning prompt of a type with usable settings, changed by `fields`. */
+export function givenPrompt(journal: Journal, type: PromptType, fields: Partial<Prompt> = {}) {
+  const options = ['singleSelect', 'multiSelect', 'dailyQuestion'].includes(type)
+    ? ['Sun', 'Rain']
+    : [];
+  const definition = retyped(
+    { ...blankDefinition('morning', type), label: type, options },
+    type,
+    '2026-01-01'
+  );
+  return journal.write(async (tx) => {
+    const prompt = { ...newPrompt(journal.newId(), definition, tx.now), ...fields };
+    await tx.save({ prompts: [prompt] });
+    return prompt;
+  });
+}
+
+export function givenAnswer(
+  journal: Journal,
+  prompt: Prompt,
+  date: LocalDate,
+  value: AnswerValue | null
+) {
+  return journal.write(async (tx) => {
+    const { entries } = await readPromptDay(tx, prompt.id, date);
+    await putAnswer(tx, { prompt, date }, entries, value);
+  });
+}
+
+export function storedDay(journal: Journal, prompt: Prompt, date: LocalDate) {
+  return journal.read((sql) => readPromptDay(sql, prompt.id, date));
+}
+
+export async function storedValue(journal: Journal, prompt: Prompt, date: LocalDate) {
+  return shownValue(prompt, (await storedDay(journal, prompt, date)).entries);
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locale } from '@/domain/locale';
+import type { Settings } from '@/domain/settings';
+import { fakeClock } from '@/platform/clock.fake';
+import { fakePhotoFiles } from '@/platform/photoFiles/photoFiles.fake';
+import type { PhotoPicker } from '@/platform/photoPicker/types';
+import type { Ports } from '@/platform/ports';
+import type { Shortcut } from '@/platform/shortcuts/types';
+
+import { testDatabase } from './sqlite';
+
+/** A port that reports events, with `emit` for the test to cause one. */
+export function fakeEvents<Event>() {
+  const listeners = new Set<(event: Event) => void>();
+  const watch = (listener: (event: Event) => void) => {
+    listeners.add(listener);
+    return () => void listeners.delete(listener);
+  };
+  return Object.assign(watch, {
+    emit: (event: Event) => listeners.forEach((listener) => listener(event)),
+  });
+}
+
+/** One device: its disk and its settings outlive any number of launches. */
+export function fakePorts(settings: Partial<Settings> = {}) {
+  const database = testDatabase();
+  let held: string | null = null;
+  let stored = settings;
+  const photoPicker: PhotoPicker = {
+    pick: async () => ({ kind: 'cancelled' }),
+    recover: async () => null,
+  };
+  const ports = {
+    clock: fakeClock(),
+    lastWords: { hold: (text: string | null) => void (held = text), held: () => held },
+    locale: (): Locale => ({ tag: 'en-US', decimalMark: '.', uses24Hours: false, firstWeekday: 0 }),
+    newId: (): string => randomUUID(),
+    openDatabase: async () => database,
+    openSystemSettings: jest.fn(async () => {}),
+    photoFiles: fakePhotoFiles(),
+    photoPicker,
+    settingsStorage: {
+      load: async () => stored,
+      save: async (next: Settings) => void (stored = next),
+    },
+    tapFeedback: jest.fn(),
+    watchForeground: fakeEvents<boolean>(),
+    watchShortcuts: fakeEvents<Shortcut>(),
+  } satisfies Ports;
+  return { ...ports, database };
+}
+
+export type FakePorts = ReturnType<typeof fakePorts>;
