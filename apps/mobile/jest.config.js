@@ -19,6 +19,7 @@ module.exports = {
   preset: 'jest-expo',
   testMatch: ['**/__tests__/**/*.test.{js,ts,tsx}'],
   modulePathIgnorePatterns: ['<rootDir>/(dist|ios|android|test-results|\\.cache)/'],
+  globalSetup: '<rootDir>/jest/startRun.js',
   testEnvironment: '<rootDir>/jest/environment.js',
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },

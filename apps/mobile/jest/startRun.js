@@ -1,0 +1,10 @@
+const { mkdtempSync, realpathSync, rmSync } = require('node:fs');
+const { tmpdir } = require('node:os');
+const path = require('node:path');
+
+/** Gives all of a run's workers one scratch folder, which goes when the run ends. */
+module.exports = () => {
+  const folder = realpathSync(mkdtempSync(path.join(tmpdir(), 'journal-tests-')));
+  process.env.TEST_RUN_FOLDER = folder;
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+};
