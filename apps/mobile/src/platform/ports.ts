@@ -7,6 +7,7 @@ import { watchForeground } from './foreground';
 import { tapFeedback } from './haptics';
 import { lastWords } from './lastWords';
 import { deviceLocale } from './locale';
+import { notifier } from './notifier';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { settingsStorage } from './settingsStorage';
@@ -18,6 +19,7 @@ export const devicePorts = {
   lastWords,
   locale: deviceLocale,
   newId: (): string => randomUUID(),
+  notifier,
   openDatabase,
   photoFiles,
   photoPicker,

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Locale } from '@/domain/locale';
 import type { Settings } from '@/domain/settings';
 import { fakeClock } from '@/platform/clock.fake';
+import { fakeNotifier } from '@/platform/notifier/notifier.fake';
 import { fakePhotoFiles } from '@/platform/photoFiles/photoFiles.fake';
 import type { PhotoPicker } from '@/platform/photoPicker/types';
 import type { Ports } from '@/platform/ports';
@@ -36,6 +37,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
     lastWords: { hold: (text: string | null) => void (held = text), held: () => held },
     locale: (): Locale => ({ tag: 'en-US', decimalMark: '.', uses24Hours: false, firstWeekday: 0 }),
     newId: (): string => randomUUID(),
+    notifier: fakeNotifier(),
     openDatabase: async () => database,
     openSystemSettings: jest.fn(async () => {}),
     photoFiles: fakePhotoFiles(),
