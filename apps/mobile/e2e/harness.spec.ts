@@ -1,3 +1,6 @@
+import { DAYS_IN } from '@/test-utils/generatedJournal';
+import { givenAnswer, promptNamed, storedValue } from '@/test-utils/journal';
+
 import { type App, expect, expectNothingClipped, test } from './support';
 
 const localTime = (app: App) => app.page.evaluate(() => new Date().toString());
@@ -20,4 +23,32 @@ test('the clipping check notices text that is cut off only when large', async ({
   await app.launch();
   await app.page.setContent('<p style="height: 20px; overflow: hidden">Evening walk</p>');
   await expect(expectNothingClipped(app.page)).rejects.toThrow(/text at 200%[^]*Evening walk/);
+});
+
+test('a prepared journal goes into the browser, and comes back with what was typed', async ({
+  app,
+}) => {
+  await app.startWith(async (journal) => {
+    await givenAnswer(journal, await promptNamed(journal, 'Gratitude'), '2026-06-03', 'Warm bread');
+  });
+  await expect(app.field('Gratitude')).toHaveValue('Warm bread');
+  await app.field('Intentions').fill('Repot the basil');
+  await app.page.waitForTimeout(2000);
+
+  const { journal } = await app.storedJournal();
+  const intentions = await promptNamed(journal, 'Intentions');
+  expect(await storedValue(journal, intentions, '2026-06-03')).toBe('Repot the basil');
+});
+
+test('a generated journal of ten years opens', async ({ app }) => {
+  await app.startWith({ days: DAYS_IN.tenYears }, { size: 'tablet' });
+  await app.page.getByRole('button', { name: 'Previous day' }).click();
+  await expect(app.field('Highlight')).not.toBeEmpty();
+  const { database } = await app.storedJournal();
+  const count = (rows: string) =>
+    database.raw.prepare(`SELECT count(*) FROM ${rows}`).pluck().get();
+  expect(count('entries')).toBe(19 * DAYS_IN.tenYears);
+  expect(count(`(SELECT DISTINCT date FROM checklist_items WHERE date < '2026-06-03')`)).toBe(
+    DAYS_IN.tenYears
+  );
 });

@@ -4,8 +4,12 @@ import path from 'node:path';
 
 import { type BrowserContext, type CDPSession, expect, type Page } from '@playwright/test';
 
+import type { Settings } from '@/domain/settings';
+
 import { APP_URL } from './address';
 import { launchBrowser, prepareKill } from './browser';
+import { journalFile, type JournalSource } from './journalFile';
+import { copyJournalIn, copyJournalOut } from './journalStorage';
 import { Problems } from './problems';
 
 const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1180, height: 820 } };
@@ -79,8 +83,31 @@ export class App {
   /** Opens a new install and passes first launch. */
   async start(device?: Partial<Device>) {
     await this.open(device);
-    await this.page.getByRole('button', { name: 'Continue without sync' }).click();
+    await this.firstLaunchButton().click();
     await this.waitForToday();
+  }
+
+  /** Opens Today on a prepared journal. */
+  async startWith(
+    source: JournalSource,
+    { settings = {}, ...device }: Partial<Device> & { settings?: Partial<Settings> } = {}
+  ) {
+    const file = await journalFile(source);
+    // A first start makes the files that the journal then takes the place of.
+    await this.open(device);
+    await this.firstLaunchButton().waitFor();
+    await copyJournalIn(this.page, file);
+    await this.page.evaluate(
+      (json) => localStorage.setItem('settings', json),
+      JSON.stringify(settings)
+    );
+    await this.visit();
+    await this.waitForToday();
+  }
+
+  /** Leaves the app, and opens a copy of its database here in Node. `visit` returns to the app. */
+  async storedJournal() {
+    return copyJournalOut(this.page, mkdtempSync(path.join(this.profile, 'copy-')));
   }
 
   async waitForToday() {
@@ -191,6 +218,10 @@ export class App {
   async dispose() {
     await this.kill();
     rmSync(this.profile, { recursive: true, force: true, maxRetries: 5 });
+  }
+
+  private firstLaunchButton() {
+    return this.page.getByRole('button', { name: 'Continue without sync' });
   }
 
   private instantOf(localTime: string) {

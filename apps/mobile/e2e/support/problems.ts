@@ -7,7 +7,8 @@ const LOCAL_URL = /^(blob|data|about):/;
 /** Collects what no test may cause: a request to another origin, a console complaint, a crash. */
 export class Problems {
   private found: string[] = [];
-  private expected: RegExp[] = [];
+  // The browser asks for this on the bare page from which a journal is copied.
+  private expected = [/404.*\/favicon\.ico/];
 
   watch(context: BrowserContext) {
     const checkUrl = (url: string) => {
