@@ -14,7 +14,11 @@ const NOT_BUILT_FROM = [
 ];
 
 export function exportBundles(args, options) {
-  return run('expo', ['export', ...args], { ...options, env: { EXPO_OFFLINE: '1' } });
+  return run('expo', ['export', ...args], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { EXPO_OFFLINE: '1' },
+    ...options,
+  });
 }
 
 /** Builds the production browser app, unless it was last built from these very sources. */
@@ -27,9 +31,7 @@ export async function buildWebApp() {
   console.log('Building the browser app…');
   // Built aside, so that a running server never shows half a build.
   const draft = `${WEB_BUILD}.next`;
-  await exportBundles(['--platform', 'web', '--output-dir', draft], {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+  await exportBundles(['--platform', 'web', '--output-dir', draft]);
   finishPage(draft, id);
   rmSync(WEB_BUILD, { recursive: true, force: true });
   renameSync(draft, WEB_BUILD);
