@@ -69,10 +69,11 @@ export async function deleteItem(journal: Journal, itemId: string): Promise<Undo
 }
 
 /** Copies open to-dos to today. It can run any number of times, on any number of devices. */
-export function carryTodos(journal: Journal, today: LocalDate): Promise<void> {
-  return journal.write(async (tx) => {
+export async function carryTodos(journal: Journal, today: LocalDate): Promise<void> {
+  // Most runs find nothing, and then leave the disk alone.
+  if ((await journal.read((sql) => readItemsToCarry(sql, today))).length === 0) return;
+  await journal.write(async (tx) => {
     const open = await readItemsToCarry(tx, today);
-    if (open.length === 0) return;
     const first = orderAfter(Object.values(await readDay(tx, today)).flatMap(({ items }) => items));
     await tx.seed({
       checklistItems: open.map((item, index) => ({

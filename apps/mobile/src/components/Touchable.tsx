@@ -40,7 +40,7 @@ export function Touchable({
       role={role}
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={() => void onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
     />
   );

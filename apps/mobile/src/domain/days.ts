@@ -21,7 +21,8 @@ const FIRST_NUMBERED_DAY = dayjs.utc('1970-01-01');
 const WEEKDAY_OF_DAY_ZERO = FIRST_NUMBERED_DAY.day();
 
 export function isLocalDate(text: string): boolean {
-  return dayjs.utc(text).format(DATE_FORMAT) === text;
+  const day = dayjs.utc(text);
+  return day.isValid() && day.format(DATE_FORMAT) === text;
 }
 
 export function addDays(date: LocalDate, days: number): LocalDate {

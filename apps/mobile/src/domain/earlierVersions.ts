@@ -40,7 +40,7 @@ function lostLength(before: string, after: string): number {
 }
 
 /** A sentence or more is gone, or most of a short answer. */
-export function isLargeDeletion(before: string, after: string): boolean {
+function isLargeDeletion(before: string, after: string): boolean {
   const lost = lostLength(before, after);
   return lost >= LARGE_DELETION || (lost >= LARGE_WHEN_WHOLE && lost > before.length * 0.75);
 }
@@ -57,7 +57,8 @@ export function trailAfter(trail: TypingTrail, previous: string, text: string): 
   const deleting = lostLength(previous, text) > 0;
   if (!deleting) return { ...trail, beforeDeleting: text };
   const { beforeDeleting, lost } = trail;
-  const isNewLoss = isLargeDeletion(beforeDeleting, text) && !lost.includes(beforeDeleting);
+  const isNewLoss =
+    isLargeDeletion(beforeDeleting, text) && !isLargeDeletion(beforeDeleting, previous);
   return {
     // Typing over a selection ends the run; holding backspace goes on with it.
     beforeDeleting: text.length < previous.length ? beforeDeleting : text,

@@ -66,7 +66,9 @@ export function createDrafts(autosave: Autosave, clock: Clock): Drafts {
 
   function stage(key: string, draft: Draft): void {
     store.setState({ [key]: { ...draft, saved: false } });
-    autosave.stage(key, draft.edit, () => update(key, { saved: true }));
+    autosave.stage(key, draft.edit, () =>
+      update(key, { saved: true, edit: { ...draft.edit, lost: [] } })
+    );
   }
 
   function close(key: string): void {

@@ -19,7 +19,9 @@ async function reencoded({ uri }: ImagePickerAsset): Promise<PickedPhoto> {
   try {
     const context = ImageManipulator.manipulate(uri);
     // The picker's own figures can ignore the photo's rotation.
-    const { width, height } = await context.renderAsync();
+    const { width, height } = await context.renderAsync().catch((cause: unknown) => {
+      throw new Error('the file could not be read as a picture', { cause });
+    });
     if (Math.max(width, height) > LONGEST_SIDE) {
       context.resize(width >= height ? { width: LONGEST_SIDE } : { height: LONGEST_SIDE });
     }

@@ -1,0 +1,111 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { card, field, openApp, press, settle } from '@/test-utils/app';
+import { promptNamed, storedValue } from '@/test-utils/journal';
+import { fakePorts } from '@/test-utils/ports';
+import { setTimeZone } from '@/test-utils/timeZone';
+
+function openAt(time, settings?) {
+  const ports = fakePorts(settings);
+  ports.clock.set(time);
+  return openApp({ ports });
+}
+
+async function leaveAndReturn(ports, between) {
+  await act(async () => ports.watchForeground.emit(false));
+  await settle();
+  between();
+  await act(async () => ports.watchForeground.emit(true));
+  await settle();
+}
+
+function expectShowing(date, session) {
+  expect(screen.getByRole('button', { name: `${date}, open calendar` })).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: session })).toBeChecked();
+}
+
+test('D1: an app left open overnight moves on, and carries the to-do once', async () => {
+  const { ports } = await openAt('2026-06-01T22:10');
+  await press('radio', 'Morning');
+  await fireEvent.changeText(field('Add item'), 'Oil the gate');
+  await fireEvent(field('Add item'), 'submitEditing');
+  await press('radio', 'Night');
+
+  await leaveAndReturn(ports, () => ports.clock.set('2026-06-02T06:40'));
+
+  expectShowing('Tue, Jun 2', 'Morning');
+  expect(screen.getAllByRole('checkbox', { name: 'Oil the gate' })).toHaveLength(1);
+  expect(card('To-dos').getByText('Carried from Monday')).toBeOnTheScreen();
+});
+
+test('D2: an entry keeps its day after travel', async () => {
+  setTimeZone('Asia/Tokyo');
+  const { ports, journal } = await openAt('2026-06-03T07:15');
+  await fireEvent.changeText(field('Intentions'), 'Catch the flight');
+
+  await leaveAndReturn(ports, () => {
+    setTimeZone('America/Denver');
+    ports.clock.advance(3_600_000);
+  });
+
+  expectShowing('Tue, Jun 2', 'Night');
+  const prompt = await promptNamed(journal, 'Intentions');
+  expect(await storedValue(journal, prompt, '2026-06-03')).toBe('Catch the flight');
+  expect(await storedValue(journal, prompt, '2026-06-02')).toBeNull();
+});
+
+test('midnight does not turn the day under someone who is typing', async () => {
+  const { ports, journal } = await openAt('2026-06-01T23:59');
+  await fireEvent.changeText(field('Thoughts'), 'Almost');
+  ports.clock.set('2026-06-02T00:03');
+  await settle(6000);
+  await fireEvent.changeText(field('Thoughts'), 'Almost done');
+  await settle(500);
+  expectShowing('Mon, Jun 1', 'Night');
+  expect(screen.getByRole('button', { name: 'Back to today' })).toBeOnTheScreen();
+  expect(await storedValue(journal, await promptNamed(journal, 'Thoughts'), '2026-06-01')).toBe(
+    'Almost done'
+  );
+
+  ports.clock.set('2026-06-02T07:00');
+  await settle(6000);
+  expectShowing('Tue, Jun 2', 'Morning');
+});
+
+test('15:00 turns an idle screen to Night, but not one that is being typed on', async () => {
+  const { ports } = await openAt('2026-06-01T14:59');
+  await fireEvent.changeText(field('Intentions'), 'Late start');
+  ports.clock.set('2026-06-01T15:00');
+  await settle(6000);
+  expectShowing('Mon, Jun 1', 'Morning');
+  ports.clock.set('2026-06-01T15:30');
+  await settle(6000);
+  expectShowing('Mon, Jun 1', 'Night');
+});
+
+test('after midnight one tap finishes last night', async () => {
+  await openAt('2026-06-02T00:30');
+  await press('button', 'Finish last night');
+  await settle(6000);
+  expectShowing('Mon, Jun 1', 'Night');
+});
+
+test('"Day ends at" moves today', async () => {
+  await openAt('2026-06-02T00:30');
+  await press('tab', 'Settings');
+  await press('button', 'Day ends at');
+  await press('radio', /^3:00/);
+  await press('tab', 'Today');
+  expectShowing('Mon, Jun 1', 'Night');
+  expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+});
+
+test('the calendar opens a past day, and no future one', async () => {
+  await openAt('2026-06-10T08:00');
+  await press('button', /open calendar/);
+  expect(screen.getByRole('button', { name: 'Thursday, June 11, 2026' })).toBeDisabled();
+  await press('button', 'Previous month');
+  await press('button', 'Friday, May 29, 2026');
+  expectShowing('Fri, May 29', 'Morning');
+  expect(screen.getByText('Writing for 12 days ago')).toBeOnTheScreen();
+});
