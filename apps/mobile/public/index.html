@@ -19,12 +19,13 @@
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <style>
       html {
-        background: #fbfbf9;
+        background: light-dark(#fbfbf9, #121212);
       }
-      @media (prefers-color-scheme: dark) {
-        html {
-          background: #121212;
-        }
+      html[data-theme='light'] {
+        color-scheme: light;
+      }
+      html[data-theme='dark'] {
+        color-scheme: dark;
       }
       html,
       body,

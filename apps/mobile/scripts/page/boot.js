@@ -39,3 +39,6 @@ if (serviceWorker?.controller && localStorage.getItem(STORED_BUILD) === build.id
     .catch((error) => console.warn('The app could not be stored for offline use.', error))
     .finally(runApp);
 }
+
+// So that a journal set to Dark does not start with a white page.
+document.documentElement.dataset.theme = JSON.parse(localStorage.getItem('settings'))?.theme;

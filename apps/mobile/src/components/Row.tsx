@@ -35,10 +35,23 @@ function RowContent({ label, detail, icon, danger, children }: Content): ReactEl
   );
 }
 
-type RowProps = Content & { onPress?: () => void; disabled?: boolean; opens?: boolean };
+type RowProps = Content & {
+  onPress?: () => void;
+  disabled?: boolean;
+  opens?: boolean;
+  /** For a row that folds more out under itself. */
+  expanded?: boolean;
+};
 
 /** A line of a list. With `onPress` it is a button; `opens` adds the chevron of a link to more. */
-export function Row({ onPress, disabled, opens, children, ...content }: RowProps): ReactElement {
+export function Row({
+  onPress,
+  disabled,
+  opens,
+  expanded,
+  children,
+  ...content
+}: RowProps): ReactElement {
   const inside = (
     <RowContent {...content}>
       {children}
@@ -50,6 +63,7 @@ export function Row({ onPress, disabled, opens, children, ...content }: RowProps
     <Touchable
       label={content.label}
       accessibilityHint={content.detail}
+      aria-expanded={expanded}
       onPress={onPress}
       disabled={disabled}
       style={styles.row}

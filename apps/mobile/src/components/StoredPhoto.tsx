@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { causeOf } from '@/domain/causes';
 import { photoFileName } from '@/domain/promptTypes/photo';
-import { useServices } from '@/state/context';
+import { useLocked, useServices } from '@/state/context';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -44,6 +44,7 @@ export function StoredPhoto({ photoId, label }: { photoId: string; label: string
   const { top, right } = useSafeAreaInsets();
   const source = usePhotoSource(photoId);
   const [open, setOpen] = useState(false);
+  const locked = useLocked();
   const description = t('fields.photoOf', { label });
   if (source === null) return <View style={styles.thumbnail} />;
   if ('failure' in source) return <Message text={source.failure} />;
@@ -52,7 +53,7 @@ export function StoredPhoto({ photoId, label }: { photoId: string; label: string
       <Touchable label={t('fields.openPhoto')} onPress={() => setOpen(true)}>
         <Image source={source} aria-label={description} style={styles.thumbnail} />
       </Touchable>
-      {open && (
+      {open && !locked && (
         <Modal
           aria-label={description}
           supportedOrientations={['portrait', 'landscape']}

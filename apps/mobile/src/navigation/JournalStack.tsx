@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useContext, type ReactElement } from 'react';
 
+import { deferred } from '@/components/deferred';
 import type { StackRoutes } from '@/screens/routes';
 import { useServices } from '@/state/context';
 import { SchemeContext, useColors } from '@/theme';
@@ -9,6 +10,10 @@ import { SchemeContext, useColors } from '@/theme';
 import { Tabs } from './Tabs';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+const Privacy = deferred(
+  async () => (await import('@/screens/privacy/PrivacyScreen')).PrivacyScreen
+);
 
 export function JournalStack(): ReactElement {
   const { drafts, autosave } = useServices();
@@ -28,6 +33,7 @@ export function JournalStack(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Privacy" component={Privacy} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -8,6 +8,8 @@ import { useJobs } from '@/state/jobs/useJobs';
 import type { Services } from '@/state/services';
 
 import { JournalStack } from './JournalStack';
+import { LockGate } from './LockGate';
+import { SystemAppearance } from './SystemAppearance';
 import { Themed } from './Themed';
 
 const Welcome = deferred(
@@ -24,10 +26,13 @@ export function OpenJournal({ services }: { services: Services }): ReactElement 
   return (
     <ServicesContext value={services}>
       <Themed choice={theme}>
-        <ErrorBoundary>
-          {isNew ? <Welcome /> : <JournalStack />}
-          {hasNotice && <Notices />}
-        </ErrorBoundary>
+        <SystemAppearance />
+        <LockGate>
+          <ErrorBoundary>
+            {isNew ? <Welcome /> : <JournalStack />}
+            {hasNotice && <Notices />}
+          </ErrorBoundary>
+        </LockGate>
       </Themed>
     </ServicesContext>
   );

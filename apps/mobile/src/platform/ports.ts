@@ -1,8 +1,10 @@
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
+import { setAppearance } from './appearance';
 import { systemClock } from './clock';
 import { openDatabase } from './database';
+import { deviceLock } from './deviceLock';
 import { watchForeground } from './foreground';
 import { tapFeedback } from './haptics';
 import { lastWords } from './lastWords';
@@ -11,11 +13,13 @@ import { notifier } from './notifier';
 import { photoFiles } from './photoFiles';
 import { photoPicker } from './photoPicker';
 import { settingsStorage } from './settingsStorage';
+import { shareText } from './shareText';
 import { watchShortcuts } from './shortcuts';
 
 /** All that the app needs from the device. Tests put fakes here and nowhere else. */
 export const devicePorts = {
   clock: systemClock,
+  deviceLock,
   lastWords,
   locale: deviceLocale,
   newId: (): string => randomUUID(),
@@ -23,7 +27,9 @@ export const devicePorts = {
   openDatabase,
   photoFiles,
   photoPicker,
+  setAppearance,
   settingsStorage,
+  shareText,
   tapFeedback,
   watchForeground,
   watchShortcuts,

@@ -19,6 +19,11 @@ export function useSetting<Name extends keyof Settings>(name: Name): Settings[Na
   return useStore(useServices().settings, (settings) => settings[name]);
 }
 
+/** For whatever opens in a window of its own, which the lock screen does not cover. */
+export function useLocked(): boolean {
+  return useStore(useServices().appLock, ({ locked }) => locked);
+}
+
 /** In the journal's order, removed ones included. */
 export function usePrompts(): Stamped<Prompt>[] {
   return useStore(useServices().page, ({ prompts }) => prompts);

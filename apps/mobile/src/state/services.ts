@@ -3,6 +3,7 @@ import { openJournal, type Journal } from '@/application/journal';
 import { createFormats, type Formats } from '@/i18n/formats';
 import type { Ports } from '@/platform/ports';
 
+import { createAppLock, type AppLock } from './appLock';
 import { createAutosave, type Autosave } from './autosave';
 import { createDrafts, type Drafts } from './drafts';
 import { createNotices, type Notices } from './notices';
@@ -17,6 +18,7 @@ export type Services = {
   format: Formats;
   notices: Notices;
   settings: SettingsStore;
+  appLock: AppLock;
   view: ViewStore;
   page: PageStore;
   autosave: Autosave;
@@ -43,6 +45,7 @@ export async function openServices(ports: Ports, onWaiting: () => void): Promise
   const notices = createNotices();
   const { settingsStorage, clock } = ports;
   const settings = createSettings(settingsStorage, await settingsStorage.load(), notices.fail);
+  const appLock = createAppLock(ports, settings, notices);
   const view = createView(clock, () => settings.getState().dayEndsAt);
   const page = await loadPage(journal, () => view.getState().date);
   const autosave = createAutosave(journal);
@@ -56,5 +59,5 @@ export async function openServices(ports: Ports, onWaiting: () => void): Promise
   journal.subscribe(({ fromCloud }) => {
     if (fromCloud) drafts.reassert();
   });
-  return { ports, journal, format, notices, settings, view, page, autosave, drafts };
+  return { ports, journal, format, notices, settings, appLock, view, page, autosave, drafts };
 }

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Locale } from '@/domain/locale';
 import type { Settings } from '@/domain/settings';
 import { fakeClock } from '@/platform/clock.fake';
+import { fakeDeviceLock } from '@/platform/deviceLock/deviceLock.fake';
 import { fakeNotifier } from '@/platform/notifier/notifier.fake';
 import { fakePhotoFiles } from '@/platform/photoFiles/photoFiles.fake';
 import type { PhotoPicker } from '@/platform/photoPicker/types';
@@ -34,6 +35,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
   };
   const ports = {
     clock: fakeClock(),
+    deviceLock: fakeDeviceLock(),
     lastWords: { hold: (text: string | null) => void (held = text), held: () => held },
     locale: (): Locale => ({ tag: 'en-US', decimalMark: '.', uses24Hours: false, firstWeekday: 0 }),
     newId: (): string => randomUUID(),
@@ -42,10 +44,12 @@ export function fakePorts(settings: Partial<Settings> = {}) {
     openSystemSettings: jest.fn(async () => {}),
     photoFiles: fakePhotoFiles(),
     photoPicker,
+    setAppearance: jest.fn(async (_choice: string, _ground: string) => {}),
     settingsStorage: {
       load: async () => stored,
       save: async (next: Settings) => void (stored = next),
     },
+    shareText: jest.fn(async (_text: string): Promise<'offered' | 'copied'> => 'offered'),
     tapFeedback: jest.fn(),
     watchForeground: fakeEvents<boolean>(),
     watchShortcuts: fakeEvents<Shortcut>(),

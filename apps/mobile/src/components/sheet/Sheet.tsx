@@ -1,7 +1,8 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useLocked } from '@/state/context';
 import { SPACE } from '@/theme';
 
 import { IconButton } from '../IconButton';
@@ -20,7 +21,7 @@ type Props = {
 
 const MOST_OF_THE_WINDOW = 0.88;
 
-export function Sheet({ title, onClosed, children }: Props): ReactElement {
+export function Sheet({ title, onClosed, children }: Props): ReactElement | null {
   const { t } = useTranslation();
   const maxHeight = useWindowDimensions().height * MOST_OF_THE_WINDOW;
   const [closing, setClosing] = useState<{ then?: () => void } | null>(null);
@@ -31,6 +32,14 @@ export function Sheet({ title, onClosed, children }: Props): ReactElement {
     closing?.then?.();
   }
 
+  // The lock takes the frame away, so one that was closing can no longer report its end.
+  const locked = useLocked();
+  const finishClosing = useEffectEvent(() => closing && closed());
+  useEffect(() => {
+    if (locked) finishClosing();
+  }, [locked]);
+
+  if (locked) return null;
   return (
     <SheetFrame title={title} closing={closing !== null} onClosed={closed}>
       <ScrollView

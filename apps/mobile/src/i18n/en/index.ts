@@ -1,5 +1,6 @@
 import * as common from './common';
 import * as launch from './launch';
+import * as privacy from './privacy';
 import * as reminders from './reminders';
 import * as settings from './settings';
 import * as today from './today';
@@ -7,6 +8,7 @@ import * as today from './today';
 export const en = {
   ...common,
   ...launch,
+  ...privacy,
   ...reminders,
   ...settings,
   ...today,

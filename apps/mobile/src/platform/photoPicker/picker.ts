@@ -7,6 +7,7 @@ import {
   type ImagePickerAsset,
 } from 'expo-image-picker';
 
+import { errand } from '../errands';
 import { discardCopy, readCopy } from './copies';
 import type { PhotoOrigin, PickedPhoto, PickOutcome } from './types';
 
@@ -36,11 +37,11 @@ async function reencoded({ uri }: ImagePickerAsset): Promise<PickedPhoto> {
 
 /** The library opens in the system's own picker, which hands over one photo and needs no permission. */
 export async function pick(origin: PhotoOrigin): Promise<PickOutcome> {
-  if (origin === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
+  if (origin === 'camera' && !(await errand(requestCameraPermissionsAsync())).granted) {
     return { kind: 'denied' };
   }
   const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-  const asset = (await launch({ mediaTypes: 'images' })).assets?.[0];
+  const asset = (await errand(launch({ mediaTypes: 'images' }))).assets?.[0];
   return asset ? { kind: 'picked', photo: await reencoded(asset) } : { kind: 'cancelled' };
 }
 

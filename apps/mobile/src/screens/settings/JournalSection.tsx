@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 
 import { DayEndRow } from './DayEndRow';
+import { ThemeRow } from './ThemeRow';
 
 export function JournalSection(): ReactElement {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function JournalSection(): ReactElement {
     <Section title={t('settings.journal')}>
       <Card rows>
         <DayEndRow />
+        <ThemeRow />
       </Card>
     </Section>
   );

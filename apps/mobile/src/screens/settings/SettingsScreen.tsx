@@ -3,13 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/Screen';
 
+import { AboutSection } from './AboutSection';
+import { JournalHealth } from './JournalHealth';
 import { JournalSection } from './JournalSection';
+import { PrivacySection } from './PrivacySection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.Settings')}>
       <JournalSection />
+      <PrivacySection />
+      <AboutSection />
+      <JournalHealth />
     </Screen>
   );
 }

@@ -1,0 +1,9 @@
+import { Share } from 'react-native';
+
+import { errand } from '../errands';
+import type { ShareText } from './types';
+
+export const shareText: ShareText = async (message) => {
+  await errand(Share.share({ message }));
+  return 'offered';
+};

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Section } from '@/components/Section';
+
+import { ShareAppRow } from './ShareAppRow';
+
+export function AboutSection(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('settings.about')}>
+      <Card rows>
+        <ShareAppRow />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Row } from '@/components/Row';
+import { SPACE } from '@/theme';
+
+import { JournalFigures } from './JournalFigures';
+
+export function JournalHealth(): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <Card rows style={styles.card}>
+      <Row
+        icon="database-outline"
+        label={t('journalHealth.title')}
+        expanded={open}
+        onPress={() => setOpen(!open)}
+      >
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} tone="muted" />
+      </Row>
+      {open && <JournalFigures />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { marginTop: SPACE.sm } });

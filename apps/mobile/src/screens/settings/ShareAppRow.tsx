@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Row } from '@/components/Row';
+import { useServices } from '@/state/context';
+
+export function ShareAppRow(): ReactElement {
+  const { t } = useTranslation();
+  const { ports, notices } = useServices();
+
+  async function share(): Promise<void> {
+    const lines = [t('settings.recommendation'), process.env.EXPO_PUBLIC_STORE_URL];
+    const outcome = await ports.shareText(lines.filter(Boolean).join('\n'));
+    if (outcome === 'copied') notices.show({ message: t('settings.recommendationCopied') });
+  }
+
+  return (
+    <Row
+      icon="share-variant-outline"
+      label={t('settings.shareApp')}
+      onPress={() => share().catch(notices.fail)}
+    />
+  );
+}
