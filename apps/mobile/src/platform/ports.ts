@@ -7,6 +7,7 @@ import { openDatabase } from './database';
 import { deviceLock } from './deviceLock';
 import { watchForeground } from './foreground';
 import { tapFeedback } from './haptics';
+import { health } from './health';
 import { lastWords } from './lastWords';
 import { deviceLocale } from './locale';
 import { notifier } from './notifier';
@@ -20,6 +21,7 @@ import { watchShortcuts } from './shortcuts';
 export const devicePorts = {
   clock: systemClock,
   deviceLock,
+  health,
   lastWords,
   locale: deviceLocale,
   newId: (): string => randomUUID(),

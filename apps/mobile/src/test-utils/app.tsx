@@ -68,3 +68,10 @@ export function card(name: string) {
   if (!found) throw new Error(`No card is named ${name}`);
   return within(found);
 }
+
+/** Brings the app to the front, at a later local time if one is given. */
+export async function returnToApp(ports: FakePorts, time?: string) {
+  if (time) ports.clock.set(time);
+  await act(async () => ports.watchForeground.emit(true));
+  await settle();
+}

@@ -4,6 +4,7 @@ import type { Locale } from '@/domain/locale';
 import type { Settings } from '@/domain/settings';
 import { fakeClock } from '@/platform/clock.fake';
 import { fakeDeviceLock } from '@/platform/deviceLock/deviceLock.fake';
+import { fakeHealth } from '@/platform/health/health.fake';
 import { fakeNotifier } from '@/platform/notifier/notifier.fake';
 import { fakePhotoFiles } from '@/platform/photoFiles/photoFiles.fake';
 import type { PhotoPicker } from '@/platform/photoPicker/types';
@@ -36,6 +37,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
   const ports = {
     clock: fakeClock(),
     deviceLock: fakeDeviceLock(),
+    health: fakeHealth(),
     lastWords: { hold: (text: string | null) => void (held = text), held: () => held },
     locale: (): Locale => ({ tag: 'en-US', decimalMark: '.', uses24Hours: false, firstWeekday: 0 }),
     newId: (): string => randomUUID(),

@@ -1,4 +1,5 @@
 import * as common from './common';
+import * as health from './health';
 import * as launch from './launch';
 import * as privacy from './privacy';
 import * as reminders from './reminders';
@@ -7,6 +8,7 @@ import * as today from './today';
 
 export const en = {
   ...common,
+  ...health,
   ...launch,
   ...privacy,
   ...reminders,

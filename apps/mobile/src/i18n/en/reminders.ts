@@ -4,5 +4,6 @@ export const reminders = {
   time: { morning: 'Morning reminder time', night: 'Night reminder time' },
   text: { morning: 'A moment for your morning page?', night: 'How was your day?' },
   skipped: 'A reminder is skipped once you have written in that session.',
-  needsPhone: 'Reminders need the phone app. A browser cannot remind you while it is closed.',
+  needsPhone: 'Reminders need the phone app',
+  whyPhone: 'A browser cannot remind you while it is closed.',
 };

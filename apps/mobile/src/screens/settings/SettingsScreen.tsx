@@ -5,7 +5,9 @@ import { Screen } from '@/components/Screen';
 
 import { AboutSection } from './AboutSection';
 import { JournalHealth } from './JournalHealth';
+import { HealthSection } from './HealthSection';
 import { JournalSection } from './JournalSection';
+import { RemindersSection } from './RemindersSection';
 import { PrivacySection } from './PrivacySection';
 
 export function SettingsScreen(): ReactElement {
@@ -13,6 +15,8 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen title={t('tabs.Settings')}>
       <JournalSection />
+      <RemindersSection />
+      <HealthSection />
       <PrivacySection />
       <AboutSection />
       <JournalHealth />

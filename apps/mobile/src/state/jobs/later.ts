@@ -1,7 +1,9 @@
+import { followHealth } from './followHealth';
 import { stopAll, type Job } from './job';
+import { remind } from './remind';
 import { tidyUp } from './tidyUp';
 
-const JOBS: Job[] = [tidyUp];
+const JOBS: Job[] = [tidyUp, followHealth, remind];
 
 /** The jobs that Today does not need. Their code is loaded once it is on screen. */
 export const startLaterJobs: Job = (services) => stopAll(...JOBS.map((job) => job(services)));

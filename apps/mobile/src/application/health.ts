@@ -1,0 +1,68 @@
+import type { Journal } from '@/db/journal';
+import { readEntriesSince, readLastFilledDate } from '@/db/repositories/health';
+import { readPrompts } from '@/db/repositories/prompts';
+import { addDays, type LocalDate } from '@/domain/days';
+import { daysToRead, healthChanges, linkedPrompts, type LinkedPrompt } from '@/domain/health';
+import type { Entry } from '@/domain/records';
+import type { Sql } from '@/platform/database/types';
+import type { HealthSource } from '@/platform/health/types';
+
+/** Oldest first. */
+type Readings = { date: LocalDate; amount: number | null }[];
+
+async function changesFor(
+  sql: Sql,
+  prompt: LinkedPrompt,
+  readings: Readings
+): Promise<{ fresh: Entry[]; stale: Entry[] }> {
+  const stored = await readEntriesSince(sql, prompt.id, readings[0]?.date ?? '');
+  const days = readings.map(({ date, amount }) =>
+    healthChanges(
+      prompt,
+      date,
+      amount,
+      stored.filter((entry) => entry.date === date)
+    )
+  );
+  return { fresh: days.flatMap(({ fresh }) => fresh), stale: days.flatMap(({ stale }) => stale) };
+}
+
+async function fillPrompt(
+  journal: Journal,
+  source: HealthSource,
+  prompt: LinkedPrompt,
+  today: LocalDate
+): Promise<void> {
+  const dates = daysToRead(today, await journal.read((sql) => readLastFilledDate(sql, prompt)));
+  // All days or none, so that a failure leaves no gap behind the last filled day.
+  const everyDay = await Promise.all(
+    dates.map(async (date) => ({ date, amount: await source.read(prompt.healthSource, date) }))
+  ).catch(() => null);
+  if (everyDay === null) return;
+  // A new phone, or an iPhone whose access was withdrawn, has no data at all. That must not eat
+  // into the past, so only today's and yesterday's values go when their data does.
+  const yesterday = addDays(today, -1);
+  const readings = everyDay.filter(({ date, amount }) => amount !== null || date >= yesterday);
+
+  const { fresh, stale } = await journal.read((sql) => changesFor(sql, prompt, readings));
+  if (fresh.length + stale.length === 0) return;
+  await journal.write(async (tx) => {
+    // The user may have answered, or edited the prompt, while Health was being read.
+    const now = (await readPrompts(tx)).find(({ id }) => id === prompt.id);
+    if (now?.healthSource !== prompt.healthSource || now.type !== prompt.type) return;
+    const changes = await changesFor(tx, prompt, readings);
+    await tx.erase({ entries: changes.stale });
+    await tx.save({ entries: changes.fresh });
+  });
+}
+
+/** A kind that cannot be read leaves its prompts as they are. Settings shows the cause. */
+export async function fillFromHealth(
+  journal: Journal,
+  source: HealthSource,
+  today: LocalDate
+): Promise<void> {
+  for (const prompt of linkedPrompts(await journal.read(readPrompts))) {
+    await fillPrompt(journal, source, prompt, today);
+  }
+}
