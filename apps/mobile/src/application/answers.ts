@@ -7,21 +7,29 @@ import type { LocalDate } from '@/domain/days';
 import type { EarlierVersion } from '@/domain/earlierVersions';
 import { entryId } from '@/domain/ids';
 import { TYPE_RULES } from '@/domain/promptTypes';
-import type { AnswerValue, Entry, Prompt, RecordSet } from '@/domain/records';
+import type { AnswerValue, Entry, Prompt, RecordSet, Stamp } from '@/domain/records';
 
 export type Undo = () => Promise<void>;
 
 /** Where an answer belongs. */
 export type Slot = { prompt: Prompt; date: LocalDate };
 
-export type AnswerEdit = Slot & {
-  value: AnswerValue | null;
-  question: string | null;
-  /** What was stored when the user began. */
-  seen: AnswerValue | null;
-  /** Texts that a large deletion took away since then. */
-  lost: string[];
-};
+/** Set on an edit from a page that has closed. It replaces nothing saved after that instant. */
+export type Dated = { heldAt?: number };
+
+export function isOvertaken({ heldAt }: Dated, stored: Stamp | null): boolean {
+  return heldAt !== undefined && stored !== null && stored.updatedAt > heldAt;
+}
+
+export type AnswerEdit = Slot &
+  Dated & {
+    value: AnswerValue | null;
+    question: string | null;
+    /** What was stored when the user began. */
+    seen: AnswerValue | null;
+    /** Texts that a large deletion took away since then. */
+    lost: string[];
+  };
 
 export function keepVersion(
   tx: Transaction,
@@ -65,13 +73,11 @@ export function isOverlong(prompt: Prompt, value: AnswerValue | null): boolean {
   );
 }
 
-/** `notAfter` leaves alone an answer that was saved later than that. */
-export function saveAnswer(journal: Journal, edit: AnswerEdit, notAfter = Infinity): Promise<void> {
+export function saveAnswer(journal: Journal, edit: AnswerEdit): Promise<void> {
   const { prompt, date, value } = edit;
   return journal.write(async (tx) => {
     const { entries } = await readPromptDay(tx, prompt.id, date);
     const shown = shownEntry(prompt, entries);
-    if (shown && shown.updatedAt > notAfter) return;
     for (const content of edit.lost) {
       await keepVersion(tx, edit, { kind: 'text', content, reason: 'deleted' });
     }
@@ -82,10 +88,16 @@ export function saveAnswer(journal: Journal, edit: AnswerEdit, notAfter = Infini
     }
     const stored = shownValue(prompt, entries);
     if (shown?.source === 'user' && sameValue(stored, value)) return;
+    const keepText = async (
+      content: AnswerValue | null,
+      reason: EarlierVersion['reason']
+    ): Promise<void> => {
+      if (typeof content !== 'string' || TYPE_RULES[prompt.type].family !== 'text') return;
+      await keepVersion(tx, edit, { kind: 'text', content, reason });
+    };
+    if (isOvertaken(edit, shown)) return keepText(value, 'replaced');
     const arrivedUnseen = shown?.deviceId !== journal.deviceId && stored !== edit.seen;
-    if (arrivedUnseen && typeof stored === 'string' && TYPE_RULES[prompt.type].family === 'text') {
-      await keepVersion(tx, edit, { kind: 'text', content: stored, reason: 'synced' });
-    }
+    if (arrivedUnseen) await keepText(stored, 'synced');
     await putAnswer(tx, edit, entries, value, edit.question ?? shown?.question);
   });
 }

@@ -7,20 +7,16 @@ import type { LocalDate } from '@/domain/days';
 import { lengthProblem, TEXT_LIMITS } from '@/domain/problems';
 import type { ChecklistItem } from '@/domain/records';
 
-import { keepVersion, type Slot, type Undo } from './answers';
+import { isOvertaken, keepVersion, type Dated, type Slot, type Undo } from './answers';
 
-export type ItemEdit = Slot & { itemId: string; text: string };
+export type ItemEdit = Slot & Dated & { itemId: string; text: string };
 
 function touched(item: ChecklistItem, change: Partial<ChecklistItem>): ChecklistItem {
   return { ...item, ...change, untouched: false };
 }
 
 /** Writes a to-do's text, adding it at the end of the day's list if it is new. */
-export async function putItemText(
-  tx: Transaction,
-  edit: ItemEdit,
-  notAfter = Infinity
-): Promise<void> {
+export async function putItemText(tx: Transaction, edit: ItemEdit): Promise<void> {
   const { prompt, date, itemId: id } = edit;
   const text = edit.text.trim();
   if (lengthProblem(text, TEXT_LIMITS.item)) {
@@ -28,7 +24,12 @@ export async function putItemText(
     return keepVersion(tx, edit, { kind: 'item', content: text, reason: 'tooLong' });
   }
   const stored = await readItem(tx, id);
-  if (text === (stored?.text ?? '') || (stored && stored.updatedAt > notAfter)) return;
+  if (text === (stored?.text ?? '')) return;
+  if (isOvertaken(edit, stored)) {
+    if (text !== '')
+      await keepVersion(tx, edit, { kind: 'item', content: text, reason: 'replaced' });
+    return;
+  }
   if (stored && text === '') return tx.erase({ checklistItems: [stored] });
   if (stored) return tx.save({ checklistItems: [touched(stored, { text })] });
   const order = orderAfter((await readPromptDay(tx, prompt.id, date)).items);

@@ -6,9 +6,8 @@ import { putItemText, type ItemEdit } from './checklists';
 /** A change that is waiting to be saved. It is plain data, so it can outlive the page. */
 export type Edit = AnswerEdit | ItemEdit;
 
-/** `notAfter` leaves alone what was saved later than that. */
-export function applyEdit(journal: Journal, edit: Edit, notAfter?: number): Promise<void> {
+export function applyEdit(journal: Journal, edit: Edit): Promise<void> {
   return 'itemId' in edit
-    ? journal.write((tx) => putItemText(tx, edit, notAfter))
-    : saveAnswer(journal, edit, notAfter);
+    ? journal.write((tx) => putItemText(tx, edit))
+    : saveAnswer(journal, edit);
 }

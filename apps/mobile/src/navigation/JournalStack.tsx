@@ -16,20 +16,15 @@ const Privacy = deferred(
 );
 
 export function JournalStack(): ReactElement {
-  const { drafts, autosave } = useServices();
+  const { drafts } = useServices();
   const { page } = useColors();
   const dark = useContext(SchemeContext) === 'dark';
-
-  function saveOnLeaving(): void {
-    drafts.closeAll();
-    void autosave.flush();
-  }
 
   return (
     <NavigationContainer
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
       documentTitle={{ enabled: false }}
-      onStateChange={saveOnLeaving}
+      onStateChange={drafts.closeAll}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />

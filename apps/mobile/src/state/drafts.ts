@@ -28,6 +28,7 @@ export type Drafts = StoreApi<Record<string, Draft | undefined>> & {
   change: (slot: Slot, change: DraftChange) => void;
   /** Saves now, and hands the answer back to the database's copy once that is done. */
   close: (key: string) => void;
+  /** For leaving a screen or the app. It also saves what waits outside drafts, like to-dos. */
   closeAll: () => void;
   discard: (key: string) => void;
   /** After a sync: what is being edited wins over what arrived, and the rest gives way. */
@@ -99,7 +100,10 @@ export function createDrafts(autosave: Autosave, clock: Clock): Drafts {
     change,
     close,
     discard,
-    closeAll: () => Object.keys(store.getState()).forEach(close),
+    closeAll: () => {
+      Object.keys(store.getState()).forEach(close);
+      void autosave.flush();
+    },
     reassert: () => {
       for (const [key, draft] of Object.entries(store.getState())) {
         if (draft && clock.now() - draft.changedAt < STILL_EDITING_MS) stage(key, draft);

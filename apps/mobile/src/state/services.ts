@@ -1,4 +1,3 @@
-import { applyEdit, type Edit } from '@/application/edits';
 import { openJournal, type Journal } from '@/application/journal';
 import { createFormats, type Formats } from '@/i18n/formats';
 import type { Ports } from '@/platform/ports';
@@ -6,6 +5,7 @@ import type { Ports } from '@/platform/ports';
 import { createAppLock, type AppLock } from './appLock';
 import { createAutosave, type Autosave } from './autosave';
 import { createDrafts, type Drafts } from './drafts';
+import { saveLastWords } from './lastWords';
 import { createNotices, type Notices } from './notices';
 import { loadPage, type PageStore } from './page';
 import { createSettings, type SettingsStore } from './settings';
@@ -25,22 +25,12 @@ export type Services = {
   drafts: Drafts;
 };
 
-export type HeldEdits = { at: number; edits: Edit[] };
-
-async function saveLastWords(journal: Journal, { lastWords }: Ports): Promise<void> {
-  const held: HeldEdits | null = JSON.parse(lastWords.held() ?? 'null');
-  if (!held) return;
-  for (const edit of held.edits) await applyEdit(journal, edit, held.at);
-  lastWords.hold(null);
-}
-
 /** `onWaiting` is called if another window holds the journal. */
 export async function openServices(ports: Ports, onWaiting: () => void): Promise<Services> {
   const connecting = ports.openDatabase(onWaiting);
   // Built while the database opens.
   const format = createFormats(ports.locale());
   const journal = await openJournal(await connecting, ports);
-  await saveLastWords(journal, ports);
 
   const notices = createNotices();
   const { settingsStorage, clock } = ports;
@@ -50,6 +40,7 @@ export async function openServices(ports: Ports, onWaiting: () => void): Promise
   const page = await loadPage(journal, () => view.getState().date);
   const autosave = createAutosave(journal);
   const drafts = createDrafts(autosave, clock);
+  await saveLastWords(autosave, ports.lastWords);
 
   settings.subscribe(view.refresh);
   view.subscribe(({ date, session }, before) => {

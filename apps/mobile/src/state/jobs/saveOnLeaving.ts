@@ -1,16 +1,9 @@
-import type { HeldEdits } from '../services';
-import { stopAll, type Job } from './job';
+import { holdLastWords } from '../lastWords';
+import type { Job } from './job';
 
 export const saveOnLeaving: Job = ({ ports, autosave, drafts }) =>
-  stopAll(
-    ports.watchForeground((active) => {
-      if (active) return;
-      const held: HeldEdits = { at: ports.clock.now(), edits: autosave.waitingEdits() };
-      drafts.closeAll();
-      void autosave.flush();
-      if (held.edits.length > 0) ports.lastWords.hold(JSON.stringify(held));
-    }),
-    autosave.subscribe(({ unsaved }, before) => {
-      if (before.unsaved && !unsaved) ports.lastWords.hold(null);
-    })
-  );
+  ports.watchForeground((active) => {
+    if (active) return;
+    drafts.closeAll();
+    holdLastWords(autosave, ports.lastWords, ports.clock.now());
+  });

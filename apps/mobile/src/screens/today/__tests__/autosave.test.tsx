@@ -136,6 +136,29 @@ test('with a failing disk the text stays, the cause shows, and it is saved on re
   expect(screen.queryByText(/Not saved/)).toBeNull();
 });
 
+test('what a closing tab could not write is saved at the next launch, over nothing newer', async () => {
+  const { ports, stored, journal, prompt } = await openIntentions();
+  ports.database.failure = 'the page is closing';
+  await type('Last words');
+  await act(async () => ports.watchForeground.emit(false));
+  const held = ports.lastWords.held();
+  const relaunch = async () => {
+    await screen.unmount();
+    jest.clearAllTimers();
+    ports.database.failure = null;
+    await launchApp(ports);
+  };
+  await relaunch();
+  expect([await stored(), ports.lastWords.held()]).toEqual(['Last words', null]);
+
+  // A killed browser can forget that it let go.
+  ports.clock.advance(1000);
+  await act(() => givenAnswer(journal, prompt, TODAY, 'Later words'));
+  ports.lastWords.hold(held);
+  await relaunch();
+  expect(await stored()).toBe('Later words');
+});
+
 test('a keystroke and its save redraw only their own card', async () => {
   await openIntentions('R');
   const spies = [
