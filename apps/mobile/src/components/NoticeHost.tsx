@@ -39,7 +39,7 @@ function NoticeBar({ notice, onDone }: { notice: Notice; onDone: () => void }): 
   );
 }
 
-/** Shows the latest notice above the tab bar. */
+/** Shows the latest notice above the tab bar and the session switch. */
 export function NoticeHost(): ReactElement {
   const { notices } = useServices();
   const { bottom } = useSafeAreaInsets();
@@ -64,7 +64,7 @@ export function NoticeHost(): ReactElement {
       ref={toasts}
       placement="bottom"
       animationDuration={120}
-      offsetBottom={bottom + SIZE.row + SPACE.xl}
+      offsetBottom={bottom + SIZE.row * 2 + SPACE.xl}
       renderToast={({ data }) => data}
     />
   );

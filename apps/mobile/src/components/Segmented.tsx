@@ -51,6 +51,9 @@ const useStyles = themedStyles((colors) => ({
   },
   segment: {
     flexGrow: 1,
+    flexBasis: 0,
+    // In a browser, a segment whose word does not fit moves to a row of its own.
+    minWidth: 'auto',
     maxWidth: '100%',
     minHeight: SIZE.touch,
     flexDirection: 'row',

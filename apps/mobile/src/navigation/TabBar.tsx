@@ -1,14 +1,14 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type TextStyle } from 'react-native';
 
 import type { IconName } from '@/components/glyphs';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { TabRoutes } from '@/screens/routes';
-import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
+import { RADIUS, SIZE, SPACE, themedStyles, useIsWide } from '@/theme';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Today: 'notebook-outline',
@@ -17,12 +17,22 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Settings: 'cog-outline',
 };
 
+/** Four labels share one row, so they grow by half at most, as in the phones' own tab bars. */
+const CAPPED = Platform.select({
+  web: { fontSize: 'min(0.8125rem, 5vw)' } as unknown as TextStyle,
+});
+
 /** Our own bar, because the stock one has a fixed height that clips large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  // On a phone, Today's session switch sits on the bar and draws the line for both.
+  const underSwitch = !useIsWide() && state.index === 0;
   return (
-    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="navigation"
+      style={[styles.bar, underSwitch && styles.unlined, { paddingBottom: insets.bottom }]}
+    >
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -40,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View style={[styles.pill, selected && styles.selected]}>
                 <Icon name={ICONS[name]} tone={tone} />
               </View>
-              <Text variant="label" tone={tone}>
+              <Text variant="label" tone={tone} maxFontSizeMultiplier={1.5} style={CAPPED}>
                 {t(`tabs.${name}`)}
               </Text>
             </Touchable>
@@ -53,6 +63,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
 const useStyles = themedStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.line, backgroundColor: colors.page },
+  unlined: { borderTopColor: colors.page },
   tabs: {
     flexDirection: 'row',
     flexWrap: 'wrap',

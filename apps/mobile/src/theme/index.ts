@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { COLORS, type Colors, type Scheme } from './colors';
+import { SIZE } from './sizes';
 
 export { RADIUS, SIZE, SPACE, TYPE } from './sizes';
 export type { Colors } from './colors';
@@ -10,6 +11,11 @@ export const SchemeContext = createContext<Scheme>('light');
 
 export function useColors(): Colors {
   return COLORS[useContext(SchemeContext)];
+}
+
+/** Chosen by the window, so that a tablet in split view gets the phone's layout. */
+export function useIsWide(): boolean {
+  return useWindowDimensions().width >= SIZE.twoColumns;
 }
 
 /** Makes a hook for styles that depend on the colours. Each scheme's sheet is built once. */

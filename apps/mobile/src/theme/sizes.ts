@@ -34,7 +34,7 @@ export const TYPE = {
   figure: { ...face(24, 32, '600'), fontVariant: ['tabular-nums'] } satisfies TextStyle,
   heading: face(18, 24, '600'),
   body: face(16, 24, '400'),
-  strong: face(16, 22, '600'),
+  strong: face(16, 22, '500'),
   caption: face(13, 18, '400'),
-  label: face(13, 18, '600'),
+  label: face(13, 18, '500'),
 };

@@ -1,14 +1,14 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SIZE, SPACE, themedStyles } from '@/theme';
+import { RADIUS, SIZE, SPACE, themedStyles, useIsWide } from '@/theme';
 
 import type { SheetFrameProps } from './types';
 
 /** A modal, because the library's browser sheet cannot be given a name for screen readers. */
 export function SheetFrame({ title, closing, onClosed, children }: SheetFrameProps): ReactElement {
   const styles = useStyles();
-  const wide = useWindowDimensions().width >= SIZE.twoColumns;
+  const wide = useIsWide();
   const closed = useEffectEvent(onClosed);
   useEffect(() => {
     if (closing) closed();

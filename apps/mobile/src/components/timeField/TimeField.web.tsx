@@ -17,7 +17,7 @@ export function TimeField({ label, value, onChange, onFinish }: TimeFieldProps):
     background: colors.field,
     color: value === null ? colors.muted : colors.text,
     outlineColor: colors.accent,
-    fontFamily: 'system-ui, sans-serif',
+    fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
     fontSize: TYPE.heading.fontSize,
     fontWeight: TYPE.heading.fontWeight,
   };

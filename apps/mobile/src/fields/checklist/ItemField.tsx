@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { IconName } from '@/components/glyphs';
 import { Icon } from '@/components/Icon';
@@ -7,8 +7,7 @@ import { Message } from '@/components/Message';
 import { TextField, type TextFieldProps } from '@/components/TextField';
 import { lengthProblem, TEXT_LIMITS } from '@/domain/problems';
 import { useServices } from '@/state/context';
-
-import { fieldStyles } from '../styles';
+import { SIZE, SPACE } from '@/theme';
 
 /** A list that shifted under a finger that is still down would lose that tap. */
 const SETTLE_AFTER_BLUR_MS = 300;
@@ -44,8 +43,7 @@ export function ItemField({
 
   return (
     <View>
-      <View style={fieldStyles.row}>
-        <Icon name={icon} tone="accent" />
+      <View style={styles.box}>
         <TextField
           {...props}
           value={text}
@@ -65,10 +63,20 @@ export function ItemField({
             onLeave();
             settling.current = setTimeout(done, SETTLE_AFTER_BLUR_MS);
           }}
-          style={fieldStyles.fill}
+          style={styles.field}
         />
+        <View style={styles.icon}>
+          <Icon name={icon} tone="accent" />
+        </View>
       </View>
       <Message text={problem && format.problem(problem)} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  // The text lines up with that of the rows above.
+  field: { paddingStart: SIZE.icon + SPACE.md - 1 },
+  icon: { position: 'absolute', start: SPACE.sm, pointerEvents: 'none' },
+});

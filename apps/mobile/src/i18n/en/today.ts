@@ -20,7 +20,7 @@ export const today = {
   saveFailed: 'Not saved yet: {{cause}}. Your words are still here, and saving is being retried.',
   loadFailed: 'This day could not be read: {{cause}}',
   nothingAsked: 'No questions here',
-  nothingAskedHint: 'Add one under Edit my questions.',
+  reshape: 'Add or change questions',
 };
 
 export const card = {

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Icon } from '@/components/Icon';
 import { SESSION_ICONS } from '@/components/sessionIcons';
@@ -19,9 +20,10 @@ type Props = {
   session: Session;
   titled: boolean;
   onEdit: (promptId: string) => void;
+  onReshape: () => void;
 };
 
-export function SessionColumn({ date, session, titled, onEdit }: Props): ReactElement {
+export function SessionColumn({ date, session, titled, onEdit, onReshape }: Props): ReactElement {
   const { t } = useTranslation();
   const all = usePrompts();
   const prompts = useMemo(() => promptsOn(all, date, session), [all, date, session]);
@@ -36,17 +38,14 @@ export function SessionColumn({ date, session, titled, onEdit }: Props): ReactEl
         </View>
       )}
       {prompts.length === 0 ? (
-        <EmptyState
-          icon={SESSION_ICONS[session]}
-          title={t('today.nothingAsked')}
-          hint={t('today.nothingAskedHint')}
-        />
+        <EmptyState icon={SESSION_ICONS[session]} title={t('today.nothingAsked')} />
       ) : (
         <SessionProgress prompts={prompts} />
       )}
       {prompts.map((prompt) => (
         <PromptCard key={prompt.id} prompt={prompt} date={date} onEdit={onEdit} />
       ))}
+      <Button look="plain" icon="playlist-edit" label={t('today.reshape')} onPress={onReshape} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { TypingScrollView } from '@/components/keyboard/TypingScrollView';
@@ -9,7 +9,7 @@ import { SessionSwitch } from '@/components/SessionSwitch';
 import { SESSIONS } from '@/domain/days';
 import { createFieldChain, FieldChainContext } from '@/fields/fieldChain';
 import { useServices } from '@/state/context';
-import { SIZE, SPACE } from '@/theme';
+import { SIZE, SPACE, themedStyles, useIsWide } from '@/theme';
 
 import { DayHeader } from './DayHeader';
 import { DayNotices } from './DayNotices';
@@ -18,10 +18,11 @@ import { SessionColumn } from './SessionColumn';
 export function TodayScreen(): ReactElement {
   const { view, page, ports } = useServices();
   const navigation = useNavigation();
+  const styles = useStyles();
   const inFront = useIsFocused();
   const date = useStore(page, (loaded) => loaded.date);
   const session = useStore(view, (state) => state.session);
-  const wide = useWindowDimensions().width >= SIZE.twoColumns;
+  const wide = useIsWide();
   const chain = useMemo(
     () => createFieldChain(() => page.getState().prompts.map(({ id }) => id)),
     [page]
@@ -51,7 +52,7 @@ export function TodayScreen(): ReactElement {
       <FieldChainContext value={chain}>
         {/* The key starts each day and session at the top, with no half-typed text left over. */}
         <TypingScrollView
-          key={wide ? date : date + session}
+          key={date + session}
           contentContainerStyle={[styles.page, width, styles.columns]}
         >
           {(wide ? SESSIONS : [session]).map((shown) => (
@@ -61,6 +62,7 @@ export function TodayScreen(): ReactElement {
               session={shown}
               titled={wide}
               onEdit={editPrompt}
+              onReshape={() => navigation.navigate('EditQuestions', { session: shown })}
             />
           ))}
         </TypingScrollView>
@@ -74,10 +76,15 @@ export function TodayScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   page: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.lg },
   narrow: { maxWidth: SIZE.column },
   wide: { maxWidth: SIZE.column * 2, paddingHorizontal: SPACE.xl },
   columns: { flexDirection: 'row', gap: SPACE.xl, paddingBottom: SPACE.lg },
-  switch: { paddingVertical: SPACE.sm },
-});
+  switch: {
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
+  },
+}));
