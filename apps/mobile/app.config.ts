@@ -10,6 +10,7 @@ const BLOCKED_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
   'FOREGROUND_SERVICE',
   'RECORD_AUDIO',
+  'SCHEDULE_EXACT_ALARM',
   'SYSTEM_ALERT_WINDOW',
 ];
 
@@ -50,7 +51,11 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
-    permissions: [],
+    permissions: [
+      'android.permission.health.READ_EXERCISE',
+      'android.permission.health.READ_SLEEP',
+      'android.permission.health.READ_STEPS',
+    ],
     blockedPermissions: BLOCKED_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
       foregroundImage: './assets/icon-foreground.png',
@@ -70,6 +75,16 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-local-authentication', { faceIDPermission: 'Unlock your journal with Face ID.' }],
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription:
+          'Fill in sleep, steps and exercise in your journal. They stay on this device.',
+        // Never shown. The App Store asks for it because the library is able to write.
+        NSHealthUpdateUsageDescription: 'The journal never writes to Health.',
+      },
+    ],
     './plugins/withoutAndroidBackup',
   ],
 };
