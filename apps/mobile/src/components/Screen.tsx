@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZE, SPACE, themedStyles } from '@/theme';
 
 import { IconButton } from './IconButton';
+import { AboveKeyboard } from './keyboard/AboveKeyboard';
 import { TypingScrollView } from './keyboard/TypingScrollView';
 import { Text } from './Text';
 
@@ -26,22 +27,33 @@ type Props = {
   onBack?: () => void;
   /** Stands at the end of the header. */
   actions?: ReactNode;
-  /** Stays in reach of the thumb, under the content. */
+  /** Stays in reach of the thumb, under the content and above the keyboard. */
   footer?: ReactNode;
   /** For content that does its own scrolling. */
   fixed?: boolean;
+  /** Makes room for two columns. */
+  wide?: boolean;
   children: ReactNode;
 };
 
-export function Screen({ title, onBack, actions, footer, fixed, children }: Props): ReactElement {
+export function Screen({
+  title,
+  onBack,
+  actions,
+  footer,
+  fixed,
+  wide,
+  children,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   // On a tab, the tab bar keeps the content off the home bar.
   const foot = { paddingBottom: SPACE.lg + (onBack ? bottom : 0) };
+  const column = [styles.column, wide && styles.wide];
   return (
     <ScreenFrame>
-      <View style={[styles.column, styles.header]}>
+      <View style={[column, styles.header]}>
         {onBack && (
           <IconButton
             icon="arrow-left"
@@ -56,13 +68,17 @@ export function Screen({ title, onBack, actions, footer, fixed, children }: Prop
         {actions}
       </View>
       {fixed ? (
-        <View style={[styles.column, styles.fixed]}>{children}</View>
+        <View style={[column, styles.fixed]}>{children}</View>
       ) : (
-        <TypingScrollView contentContainerStyle={[styles.column, foot]}>
+        <TypingScrollView underFooter={Boolean(footer)} contentContainerStyle={[column, foot]}>
           {children}
         </TypingScrollView>
       )}
-      {footer && <View style={[styles.column, styles.footer, foot]}>{footer}</View>}
+      {footer && (
+        <AboveKeyboard>
+          <View style={[column, styles.footer, foot]}>{footer}</View>
+        </AboveKeyboard>
+      )}
     </ScreenFrame>
   );
 }
@@ -85,5 +101,6 @@ const useStyles = themedStyles((colors) => ({
   back: { marginStart: -SPACE.md },
   title: { flex: 1 },
   fixed: { flex: 1 },
-  footer: { paddingTop: SPACE.sm },
+  wide: { maxWidth: SIZE.column * 2, paddingHorizontal: SPACE.xl },
+  footer: { paddingTop: SPACE.sm, backgroundColor: colors.page },
 }));
