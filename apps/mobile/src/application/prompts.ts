@@ -4,6 +4,7 @@ import { readDayAnswers, readRemovedAnswerCounts } from '@/db/repositories/promp
 import { readPrompts } from '@/db/repositories/prompts';
 import { instantOf, type LocalDate, type Session } from '@/domain/days';
 import { promptOrderId } from '@/domain/ids';
+import { moved } from '@/domain/lists';
 import {
   removedFrom,
   repeatsBefore,
@@ -88,12 +89,9 @@ export function savePrompt(journal: Journal, edit: PromptEdit, today: LocalDate)
   });
 }
 
-export function movePrompt(journal: Journal, prompt: Prompt, toIndex: number): Promise<void> {
+export function movePrompt(journal: Journal, prompt: Prompt, places: number): Promise<void> {
   return journal.write((tx) =>
-    arrange(tx, prompt.session, (ids) => {
-      const others = ids.filter((id) => id !== prompt.id);
-      return [...others.slice(0, toIndex), prompt.id, ...others.slice(toIndex)];
-    })
+    arrange(tx, prompt.session, (ids) => moved(ids, ids.indexOf(prompt.id), places))
   );
 }
 

@@ -1,6 +1,6 @@
 import { fits } from './answers';
 import type { LocalDate } from './days';
-import { definitionProblems } from './prompts';
+import { blankDefinition, definitionProblems } from './prompts';
 import type { Entry, Prompt, PromptDefinition, RepeatRule } from './records';
 
 /** Each option's old text, with its new one. */
@@ -11,7 +11,13 @@ export type DayAnswer = Pick<Entry, 'date' | 'type' | 'value'>;
 
 export type RetypingCount = { editable: number; readOnly: number };
 
-export function isValid(definition: PromptDefinition): boolean {
+function definitionOf(prompt: PromptDefinition): PromptDefinition {
+  const blank = blankDefinition(prompt.session, prompt.type);
+  const own = Object.entries(prompt).filter(([name]) => name in blank);
+  return { ...blank, ...Object.fromEntries(own) };
+}
+
+function isValid(definition: PromptDefinition): boolean {
   return !Object.values(definitionProblems(definition)).some(Boolean);
 }
 
@@ -37,7 +43,7 @@ export function withChanges(
   after: PromptDefinition
 ): Prompt {
   const merged = { ...stored, ...changedFields(before, after) };
-  return isValid(merged) ? merged : { ...stored, ...after, label: merged.label };
+  return isValid(merged) ? merged : { ...stored, ...definitionOf(after) };
 }
 
 function dueDaysOf({ kind, weekdays, everyN, startDate }: RepeatRule): string {

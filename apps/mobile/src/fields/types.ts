@@ -2,16 +2,13 @@ import type { ComponentType } from 'react';
 
 import type { Slot } from '@/application/answers';
 import type { IconName } from '@/components/glyphs';
+import type { EditorOptions } from '@/domain/promptForm';
 import type { AnswerValue } from '@/domain/records';
 import type { Answer } from '@/state/useAnswer';
 
 export type ControlProps<Value extends AnswerValue = AnswerValue> = Slot & {
   answer: Answer<Value>;
 };
-
-/** The groups of settings that the prompt editor can show. */
-export type EditorOptions =
-  'unitAndGoal' | 'scale' | 'choices' | 'standingItems' | 'questions' | 'repeat';
 
 export type Field<Value extends AnswerValue = AnswerValue> = {
   Control: ComponentType<ControlProps<Value>>;

@@ -9,6 +9,14 @@ import { SchemeContext, useColors } from '@/theme';
 
 import { Tabs } from './Tabs';
 
+const EditQuestions = deferred(
+  async () => (await import('@/screens/questions')).EditQuestionsScreen
+);
+const PromptEditor = deferred(async () => (await import('@/screens/questions')).PromptEditorScreen);
+const RemovedFields = deferred(
+  async () => (await import('@/screens/questions')).RemovedFieldsScreen
+);
+
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 const Privacy = deferred(
@@ -28,6 +36,9 @@ export function JournalStack(): ReactElement {
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="EditQuestions" component={EditQuestions} />
+        <Stack.Screen name="PromptEditor" component={PromptEditor} />
+        <Stack.Screen name="RemovedFields" component={RemovedFields} />
         <Stack.Screen name="Privacy" component={Privacy} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -5,6 +5,7 @@ import { setAppearance } from './appearance';
 import { systemClock } from './clock';
 import { openDatabase } from './database';
 import { deviceLock } from './deviceLock';
+import { openScratchDatabase } from './database/connect';
 import { watchForeground } from './foreground';
 import { tapFeedback } from './haptics';
 import { health } from './health';
@@ -27,6 +28,7 @@ export const devicePorts = {
   newId: (): string => randomUUID(),
   notifier,
   openDatabase,
+  openScratchDatabase,
   photoFiles,
   photoPicker,
   setAppearance,

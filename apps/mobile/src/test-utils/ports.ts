@@ -43,6 +43,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
     newId: (): string => randomUUID(),
     notifier: fakeNotifier(),
     openDatabase: async () => database,
+    openScratchDatabase: async () => testDatabase(),
     openSystemSettings: jest.fn(async () => {}),
     photoFiles: fakePhotoFiles(),
     photoPicker,

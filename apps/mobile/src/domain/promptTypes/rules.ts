@@ -33,7 +33,7 @@ export type PromptTypeRules<Value extends AnswerValue = AnswerValue> = {
   definitionProblems?(prompt: PromptDefinition): DefinitionProblems;
 };
 
-const MOST_OPTIONS = 400;
+export const MOST_OPTIONS = 400;
 
 export function isText(value: unknown): value is string {
   return typeof value === 'string';

@@ -3,6 +3,7 @@ import * as health from './health';
 import * as launch from './launch';
 import * as privacy from './privacy';
 import * as reminders from './reminders';
+import * as questions from './questions';
 import * as settings from './settings';
 import * as today from './today';
 
@@ -12,6 +13,7 @@ export const en = {
   ...launch,
   ...privacy,
   ...reminders,
+  ...questions,
   ...settings,
   ...today,
 };

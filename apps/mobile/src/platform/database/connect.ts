@@ -16,3 +16,8 @@ export async function connect(file: string, deviceFile: string | null): Promise<
     close: () => database.closeAsync(),
   };
 }
+
+/** An empty database that lives in memory alone. */
+export function openScratchDatabase(): Promise<SqlConnection> {
+  return connect(':memory:', null);
+}

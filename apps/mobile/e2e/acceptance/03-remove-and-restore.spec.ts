@@ -1,0 +1,35 @@
+import { givenAnswer, promptNamed } from '@/test-utils/journal';
+
+import { expect, test } from '../support';
+import { button } from '../support/editor';
+
+test('Acceptance check 3: a removed prompt keeps its three answers', async ({ app }) => {
+  const answers = { '2026-05-31': 20, '2026-06-01': 0, '2026-06-02': 45 };
+  await app.startWith(
+    async (journal) => {
+      const movement = await promptNamed(journal, 'Movement');
+      for (const [date, minutes] of Object.entries(answers)) {
+        await givenAnswer(journal, movement, date, minutes);
+      }
+    },
+    { now: '2026-06-03T21:00' }
+  );
+
+  await button(app, 'Edit my questions').click();
+  await button(app, 'Movement').click();
+  await button(app, 'Delete').click();
+  await expect(button(app, 'Mood')).toBeVisible();
+  await expect(button(app, 'Movement')).toBeHidden();
+
+  await button(app, 'Removed fields').click();
+  await expect(app.card('Movement')).toContainText('Night · 3 answers');
+  await button(app, 'Restore').click();
+  await expect(app.page.getByText('Nothing has been removed')).toBeVisible();
+
+  await app.reload();
+  await expect(app.page.getByRole('group').last()).toHaveAccessibleName('Movement');
+  for (const minutes of Object.values(answers).reverse()) {
+    await button(app, 'Previous day').click();
+    await expect(app.field('Movement')).toHaveValue(String(minutes));
+  }
+});

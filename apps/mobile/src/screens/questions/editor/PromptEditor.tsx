@@ -1,0 +1,116 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Message } from '@/components/Message';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { SessionSwitch } from '@/components/SessionSwitch';
+import { TextField } from '@/components/TextField';
+import type { Prompt, PromptDefinition } from '@/domain/records';
+import { FIELDS } from '@/fields';
+import { SPACE } from '@/theme';
+
+import { Columns, FOOTER_WIDTH, useTwoColumns } from '../Columns';
+import { EditorQuestion } from './EditorQuestion';
+import { Titled } from './FormField';
+import { HealthSourceRow } from './HealthSourceRow';
+import { Preview } from './Preview';
+import { RetypingWarning } from './RetypingWarning';
+import { TypeRow } from './TypeRow';
+import { TypeSettings } from './TypeSettings';
+import { usePromptForm } from './usePromptForm';
+import { useSaving } from './useSaving';
+
+type Props = {
+  /** Null for a new prompt. */
+  stored: Prompt | null;
+  definition: PromptDefinition;
+  onBack: () => void;
+};
+
+export function PromptEditor({ stored, definition, onBack }: Props): ReactElement {
+  const { t } = useTranslation();
+  const state = usePromptForm(definition);
+  const saving = useSaving(stored, state);
+  const labelField = useRef<TextInput>(null);
+  const { form, change, faulty } = state;
+  const labelMessage = state.messageFor('label');
+
+  function save(): void {
+    saving.save();
+    if (faulty.includes('label')) labelField.current?.focus();
+  }
+
+  // The faulty setting may be scrolled out of sight.
+  const refusal = state.refused && faulty.some((name) => name !== 'label');
+  const footer = (
+    <View style={[FOOTER_WIDTH, styles.footer]}>
+      <Message text={refusal ? t('editor.needsFixing') : null} />
+      <Message text={saving.failure && t('editor.notSaved', { cause: saving.failure })} />
+      <Button label={t('editor.save')} onPress={save} />
+    </View>
+  );
+
+  const settings = (
+    <>
+      <Titled title={t('editor.names.label')}>
+        <TextField
+          ref={labelField}
+          multiline
+          autoFocus={!stored}
+          label={t('editor.names.label')}
+          placeholder={t('editor.labelPlaceholder')}
+          value={form.label}
+          invalid={labelMessage !== null}
+          enterKeyHint="done"
+          // Return puts the keyboard away, and saves a new prompt that has nothing more to set.
+          blurOnSubmit
+          onSubmitEditing={() => !stored && !FIELDS[form.type].options && save()}
+          onChangeText={(label) => change({ label })}
+        />
+        <Message text={labelMessage} />
+      </Titled>
+      <SessionSwitch session={form.session} onChange={(session) => change({ session })} />
+      <TypeRow state={state} />
+      {stored && stored.type !== form.type && (
+        <RetypingWarning promptId={stored.id} retyped={state.after} />
+      )}
+      <TypeSettings state={state} isNew={!stored} />
+      <HealthSourceRow state={state} />
+    </>
+  );
+
+  const outcome = (
+    <>
+      <Preview state={state} />
+      {stored && (
+        <Card rows>
+          <Row
+            danger
+            icon="trash-can-outline"
+            label={t('editor.delete')}
+            detail={t('editor.deleteHint')}
+            onPress={() => saving.remove(stored)}
+          />
+        </Card>
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      wide={useTwoColumns()}
+      title={t(stored ? 'card.editQuestion' : 'editor.newTitle')}
+      onBack={onBack}
+      footer={footer}
+    >
+      <Columns first={settings} second={outcome} />
+      <EditorQuestion saving={saving} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ footer: { gap: SPACE.sm } });

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/Card';
+import { Chip, WrappingRow } from '@/components/Chip';
+import { Message } from '@/components/Message';
+import { Row } from '@/components/Row';
+import { Segmented } from '@/components/Segmented';
+import { DateSheet } from '@/components/sheet/DateSheet';
+import { Text } from '@/components/Text';
+import { changedFields } from '@/domain/promptEdits';
+import type { RepeatRule } from '@/domain/records';
+import { nextDueDates } from '@/domain/repeat';
+import { useServices, useToday } from '@/state/context';
+
+import { Hint, ShortFields, Titled } from './FormField';
+import type { FormState } from './usePromptForm';
+
+const KINDS: RepeatRule['kind'][] = ['daily', 'weekdays', 'everyN'];
+const DUE_DATES_SHOWN = 3;
+
+type Props = { state: FormState; isNew: boolean };
+
+export function RepeatSettings({ state, isNew }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { format } = useServices();
+  const today = useToday();
+  const [choosingStart, setChoosingStart] = useState(false);
+  const { before, after, faulty } = state;
+  const { kind, weekdays, startDate } = state.form.repeat;
+  const change = (part: Partial<RepeatRule>): void =>
+    state.change(({ repeat }) => ({ repeat: { ...repeat, ...part } }));
+
+  function chooseKind(chosen: RepeatRule['kind']): void {
+    if (chosen === kind) return;
+    // A new cycle starts today, not on the day when the task was made.
+    const saved = before.repeat?.kind === chosen ? before.repeat : null;
+    change({ kind: chosen, startDate: saved?.startDate ?? today });
+  }
+
+  function toggle(day: number): void {
+    const others = weekdays.filter((other) => other !== day);
+    change({ weekdays: weekdays.includes(day) ? others : [...others, day].sort() });
+  }
+
+  const rule = faulty.includes('repeat') ? null : after.repeat;
+  const dueDates = rule && nextDueDates(rule, today, DUE_DATES_SHOWN);
+  const title = t('editor.names.repeat');
+  return (
+    <Titled title={title}>
+      <Segmented
+        label={title}
+        segments={KINDS.map((value) => ({ value, label: t(`editor.repeat.${value}`) }))}
+        value={kind}
+        onChange={chooseKind}
+      />
+      {kind === 'weekdays' && (
+        <WrappingRow>
+          {format.week.map((day) => (
+            <Chip
+              key={day}
+              role="checkbox"
+              label={format.weekday(day, 'shortWeekday')}
+              spokenLabel={format.weekday(day, 'weekday')}
+              checked={weekdays.includes(day)}
+              onPress={() => toggle(day)}
+            />
+          ))}
+        </WrappingRow>
+      )}
+      {kind === 'everyN' && (
+        <ShortFields state={state} fields={[{ name: 'everyN', keyboardType: 'number-pad' }]} />
+      )}
+      {!faulty.includes('everyN') && <Message text={state.messageFor('repeat')} />}
+      {kind === 'everyN' && (
+        <Card rows>
+          <Row
+            opens
+            icon="calendar-month-outline"
+            label={t('editor.repeat.starts')}
+            detail={format.date(startDate, 'full')}
+            onPress={() => setChoosingStart(true)}
+          />
+        </Card>
+      )}
+      {dueDates && (
+        <Text aria-live="polite">
+          {t('editor.repeat.nextDue', {
+            dates: dueDates.map((date) => format.date(date, 'brief')).join(' · '),
+          })}
+        </Text>
+      )}
+      {!isNew && before.repeat && 'repeat' in changedFields(before, after) && (
+        <Hint text={t('editor.repeat.fromToday')} />
+      )}
+      {choosingStart && (
+        <DateSheet
+          title={t('editor.repeat.starts')}
+          date={startDate}
+          onChoose={(date) => change({ startDate: date })}
+          onClosed={() => setChoosingStart(false)}
+        />
+      )}
+    </Titled>
+  );
+}

@@ -1,0 +1,92 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { findRenamesInUse, type RenamesInUse } from '@/application/optionRenames';
+import { addPrompt, savePrompt } from '@/application/prompts';
+import { causeOf } from '@/domain/causes';
+import { changedFields, type Renames } from '@/domain/promptEdits';
+import { renamesIn } from '@/domain/promptForm';
+import type { Prompt } from '@/domain/records';
+import { useServices, useToday } from '@/state/context';
+
+import { removeWithUndo } from '../removeWithUndo';
+import type { FormState } from './usePromptForm';
+
+export type Question =
+  | { about: 'leaving'; discard: () => void }
+  | ({ about: 'renaming'; answer: (follow: boolean) => void } & RenamesInUse);
+
+export type Saving = {
+  save: () => void;
+  remove: (prompt: Prompt) => void;
+  failure: string | null;
+  /** What the user has to decide before the editor closes. */
+  question: Question | null;
+  dismissQuestion: () => void;
+};
+
+/** Every way out of the editor. `stored` is null for a new prompt. */
+export function useSaving(stored: Prompt | null, state: FormState): Saving {
+  const { before, after, changed, faulty, form } = state;
+  const navigation = useNavigation();
+  const services = useServices();
+  const { journal, autosave } = services;
+  const today = useToday();
+  const [failure, setFailure] = useState<string | null>(null);
+  const [question, setQuestion] = useState<Question | null>(null);
+  // Not state, because a double tap comes before the next render.
+  const stage = useRef<'editing' | 'writing' | 'done'>('editing');
+
+  function ask(asked: Question): void {
+    Keyboard.dismiss();
+    setQuestion(asked);
+  }
+
+  usePreventRemove(changed, ({ data }: { data: { action: NavigationAction } }) => {
+    const leave = (): void => navigation.dispatch(data.action);
+    if (stage.current === 'done') leave();
+    else if (stage.current === 'editing') ask({ about: 'leaving', discard: leave });
+  });
+
+  /** Closes the editor after `work`, unless that has a question first. */
+  async function finishWith(work: () => Promise<Question | void>): Promise<void> {
+    if (stage.current !== 'editing') return;
+    stage.current = 'writing';
+    setFailure(null);
+    try {
+      const asked = await work();
+      stage.current = asked ? 'editing' : 'done';
+      if (asked) ask(asked);
+      else if (navigation.isFocused()) navigation.goBack();
+    } catch (error) {
+      stage.current = 'editing';
+      setFailure(causeOf(error));
+    }
+  }
+
+  async function write(): Promise<Question | void> {
+    if (!stored) return void (await addPrompt(journal, after));
+    if (!changed) return;
+    const promptId = stored.id;
+    const saveWith = (renames?: Renames): Promise<void> =>
+      savePrompt(journal, { promptId, before, after, renames }, today);
+    await autosave.requireSaved();
+    if (!('options' in changedFields(before, after))) return saveWith();
+    const inUse = await findRenamesInUse(journal, promptId, renamesIn(form.options));
+    if (inUse.days === 0) return saveWith();
+    return {
+      about: 'renaming',
+      ...inUse,
+      answer: (follow) => finishWith(() => saveWith(follow ? inUse.renames : undefined)),
+    };
+  }
+
+  return {
+    failure,
+    question,
+    dismissQuestion: () => setQuestion(null),
+    save: () => (faulty.length > 0 ? state.refuse() : finishWith(write)),
+    remove: (prompt) => finishWith(() => removeWithUndo(services, prompt)),
+  };
+}

@@ -1,0 +1,4 @@
+// One lazy chunk: whatever two chunks share would move into the start-up bundle.
+export { PromptEditorScreen } from './editor/PromptEditorScreen';
+export { EditQuestionsScreen } from './list/EditQuestionsScreen';
+export { RemovedFieldsScreen } from './RemovedFieldsScreen';

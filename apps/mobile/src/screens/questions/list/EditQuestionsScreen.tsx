@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import type { StackScreenProps } from '@/screens/routes';
+import { usePrompts } from '@/state/context';
+import { SPACE } from '@/theme';
+
+import { Columns, FOOTER_WIDTH, useTwoColumns } from '../Columns';
+import { TypeSheet } from '../TypeSheet';
+import { SessionList } from './SessionList';
+
+export function EditQuestionsScreen({
+  navigation,
+  route,
+}: StackScreenProps<'EditQuestions'>): ReactElement {
+  const { t } = useTranslation();
+  const scrollView = useAnimatedRef<Animated.ScrollView>();
+  const removed = usePrompts().filter((prompt) => prompt.removed).length;
+  const [adding, setAdding] = useState(false);
+  return (
+    <Screen
+      fixed
+      wide={useTwoColumns()}
+      title={t('today.editQuestions')}
+      onBack={navigation.goBack}
+      footer={
+        <Button
+          icon="plus"
+          label={t('questions.addPrompt')}
+          onPress={() => setAdding(true)}
+          style={FOOTER_WIDTH}
+        />
+      }
+    >
+      <GestureHandlerRootView style={styles.frame}>
+        <Animated.ScrollView ref={scrollView} contentContainerStyle={styles.content}>
+          <Columns
+            first={<SessionList session="morning" scrollView={scrollView} />}
+            second={<SessionList session="night" scrollView={scrollView} />}
+          />
+          <Card rows>
+            <Row
+              opens
+              icon="restore"
+              label={t('removedFields.title')}
+              onPress={() => navigation.navigate('RemovedFields')}
+            >
+              {removed > 0 && <Text tone="muted">{removed}</Text>}
+            </Row>
+          </Card>
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
+      {adding && (
+        <TypeSheet
+          onChoose={(type) => navigation.navigate('PromptEditor', { ...route.params, type })}
+          onClosed={() => setAdding(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin gives a lifted row room to grow into.
+  frame: { flex: 1, marginHorizontal: -SPACE.lg },
+  content: { gap: SPACE.xl, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { savePrompt } from '@/application/prompts';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { SESSION_ICONS } from '@/components/sessionIcons';
+import { MenuButton } from '@/components/sheet/MenuButton';
+import type { Prompt, RepeatRule } from '@/domain/records';
+import { FIELDS } from '@/fields';
+import { useServices, useToday } from '@/state/context';
+import { SPACE } from '@/theme';
+
+import { removeWithUndo } from '../removeWithUndo';
+import { DragHandle } from './DragHandle';
+
+type Props = {
+  prompt: Prompt;
+  index: number;
+  total: number;
+  onMove: (prompt: Prompt, places: number) => void;
+};
+
+export function PromptRow({ prompt, index, total, onMove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const services = useServices();
+  const { journal, format, notices } = services;
+  const today = useToday();
+  const { id: promptId, label, type, repeat } = prompt;
+  const other = prompt.session === 'morning' ? 'night' : 'morning';
+  const move = (places: number): void => onMove(prompt, places);
+
+  function inWords({ kind, weekdays, everyN }: RepeatRule): string {
+    if (kind === 'daily') return t('editor.repeat.daily');
+    if (kind === 'everyN') return t('editor.repeat.everyCount', { count: everyN });
+    const days = format.week.filter((day) => weekdays.includes(day));
+    return format.list(days.map((day) => format.weekday(day, 'shortWeekday')));
+  }
+
+  function moveToOtherSession(): void {
+    const edit = { promptId, before: prompt, after: { ...prompt, session: other } } as const;
+    savePrompt(journal, edit, today).catch(notices.fail);
+  }
+
+  const typeName = t(`promptTypes.${type}`);
+  return (
+    <Card style={styles.card}>
+      <View style={styles.words}>
+        <Row
+          icon={FIELDS[type].icon}
+          label={label}
+          detail={
+            type === 'task' && repeat
+              ? t('questions.summary', { first: typeName, second: inWords(repeat) })
+              : typeName
+          }
+          onPress={() => navigation.navigate('PromptEditor', { promptId })}
+        />
+      </View>
+      <MenuButton
+        label={t('card.menu', { label })}
+        title={label}
+        actions={[
+          index > 0 && { label: t('common.moveUp'), icon: 'arrow-up', run: () => move(-1) },
+          index < total - 1 && {
+            label: t('common.moveDown'),
+            icon: 'arrow-down',
+            run: () => move(1),
+          },
+          {
+            label: t('questions.moveTo', { session: t(`sessions.${other}`) }),
+            icon: SESSION_ICONS[other],
+            run: moveToOtherSession,
+          },
+          {
+            label: t('editor.delete'),
+            icon: 'trash-can-outline',
+            danger: true,
+            run: () => removeWithUndo(services, prompt).catch(notices.fail),
+          },
+        ]}
+      />
+      <DragHandle label={label} index={index} total={total} onMove={move} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The gap makes up for the margin by which the menu's dots hang out of a row.
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: 0,
+    paddingEnd: 0,
+  },
+  words: { flex: 1, marginEnd: -SPACE.md },
+});

@@ -1,0 +1,86 @@
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type Animated from 'react-native-reanimated';
+import type { AnimatedRef } from 'react-native-reanimated';
+import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
+
+import { movePrompt } from '@/application/prompts';
+import { Icon } from '@/components/Icon';
+import { SESSION_ICONS } from '@/components/sessionIcons';
+import { Text } from '@/components/Text';
+import type { Session } from '@/domain/days';
+import { activePrompts } from '@/domain/prompts';
+import type { Prompt } from '@/domain/records';
+import { usePrompts, useServices } from '@/state/context';
+import { SPACE } from '@/theme';
+
+import { PromptRow } from './PromptRow';
+
+const LIFTED_SCALE = 1.03;
+const MOTION_MS = 150;
+
+type Props = { session: Session; scrollView: AnimatedRef<Animated.ScrollView> };
+
+export function SessionList({ session, scrollView }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { journal, notices, ports } = useServices();
+  const all = usePrompts();
+  const prompts = useMemo(() => activePrompts(all, session), [all, session]);
+  // The grid keeps a dropped row where it fell, so it starts afresh when the move was not saved.
+  const [failedMoves, setFailedMoves] = useState(0);
+
+  const move = useCallback(
+    (prompt: Prompt, places: number): void => {
+      movePrompt(journal, prompt, places).catch((error: unknown) => {
+        notices.fail(error);
+        setFailedMoves((count) => count + 1);
+      });
+    },
+    [journal, notices]
+  );
+  const renderRow = useCallback<SortableGridRenderItem<Prompt>>(
+    ({ item, index }) => (
+      <PromptRow prompt={item} index={index} total={prompts.length} onMove={move} />
+    ),
+    [move, prompts.length]
+  );
+
+  const title = t(`sessions.${session}`);
+  return (
+    <View role="group" aria-label={title} style={styles.list}>
+      <View style={styles.title}>
+        <Icon name={SESSION_ICONS[session]} tone="accent" />
+        <Text variant="heading" level={2}>
+          {title}
+        </Text>
+      </View>
+      {prompts.length === 0 && <Text tone="muted">{t('questions.none')}</Text>}
+      <Sortable.Grid
+        key={failedMoves}
+        customHandle
+        data={prompts}
+        renderItem={renderRow}
+        rowGap={SPACE.sm}
+        scrollableRef={scrollView}
+        overDrag="vertical"
+        dragActivationDelay={0}
+        enableActiveItemSnap={false}
+        activeItemScale={LIFTED_SCALE}
+        inactiveItemOpacity={1}
+        activationAnimationDuration={MOTION_MS}
+        dropAnimationDuration={MOTION_MS}
+        onDragStart={() => ports.tapFeedback()}
+        onDragEnd={({ fromIndex, toIndex, data }) => {
+          const dropped = data[toIndex];
+          if (dropped) move(dropped, toIndex - fromIndex);
+        }}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACE.sm },
+  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+});
