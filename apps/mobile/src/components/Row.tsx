@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE, themedStyles } from '@/theme';
 
@@ -59,9 +59,11 @@ export function Row({
     </RowContent>
   );
   if (!onPress) return <View style={styles.row}>{inside}</View>;
+  // A browser has no hints, so there the second line is part of the name.
+  const namesDetail = Platform.OS === 'web' && content.detail !== undefined;
   return (
     <Touchable
-      label={content.label}
+      label={namesDetail ? `${content.label} ${content.detail}` : content.label}
       accessibilityHint={content.detail}
       aria-expanded={expanded}
       onPress={onPress}
