@@ -8,7 +8,9 @@ const URL_SCHEME = process.env.JOURNAL_URL_SCHEME ?? 'morningnight';
 /** Asked for by Expo's template or by a library, and never used by the app. */
 const BLOCKED_PERMISSIONS = [
   'ACCESS_NOTIFICATION_POLICY',
+  'ACCESS_WIFI_STATE',
   'FOREGROUND_SERVICE',
+  'READ_EXTERNAL_STORAGE',
   'RECORD_AUDIO',
   'SCHEDULE_EXACT_ALARM',
   'SYSTEM_ALERT_WINDOW',

@@ -46,7 +46,14 @@ const clockReads = [
 ].map((selector) => ({ selector, message: CLOCK_MESSAGE }));
 
 const NETWORK_MESSAGE = 'Only the Drive client may use the network.';
-const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource', 'WebTransport'];
+const NETWORK_GLOBALS = [
+  'fetch',
+  'XMLHttpRequest',
+  'WebSocket',
+  'EventSource',
+  'WebTransport',
+  'RTCPeerConnection',
+];
 const NETWORK_MEMBERS = [
   ...NETWORK_GLOBALS,
   'sendBeacon',
@@ -62,12 +69,16 @@ const NETWORK_MEMBERS = [
   'UploadTask',
 ];
 const networkName = `/^(${NETWORK_MEMBERS.join('|')})$/`;
+// An address is enough for an image or a printed page to fetch. Those of standards are only names.
+const webAddress = '/(https?|wss?):\\W{2}(?!www\\.w3\\.org|json-schema\\.org)/';
 const networkCalls = [
   `MemberExpression[property.name=${networkName}]`,
   `MemberExpression[property.value=${networkName}]`,
   `ObjectPattern > Property[key.name=${networkName}]`,
   `ImportSpecifier[imported.name=${networkName}]`,
   "[source.value='expo/fetch']",
+  `Literal[value=${webAddress}]`,
+  `TemplateElement[value.raw=${webAddress}]`,
 ].map((selector) => ({ selector, message: NETWORK_MESSAGE }));
 
 const testSupportImports = [
@@ -108,6 +119,7 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'import/no-restricted-paths': ['error', { basePath: __dirname, zones: layerZones }],
       'no-console': 'error',
       'no-restricted-globals': [

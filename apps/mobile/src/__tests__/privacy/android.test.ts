@@ -1,0 +1,94 @@
+import { readFileSync } from 'node:fs';
+
+import { XML, type AndroidManifest } from 'expo/config-plugins';
+
+import { nativeProjects } from '@/test-utils/nativeProjects';
+import { libraryFiles, linkedLibraries, sortedSet } from '@/test-utils/privacy/linkedLibraries';
+
+/** All that an installed app holds. docs/privacy.md gives users the reason for each. */
+const PERMISSIONS = [
+  'ACCESS_NETWORK_STATE', // "Sync paused"
+  'CAMERA', // photo prompts
+  'INTERNET', // Google Drive
+  'POST_NOTIFICATIONS', // reminders
+  'RECEIVE_BOOT_COMPLETED', // reminders after a restart
+  'USE_BIOMETRIC', // app lock
+  'USE_FINGERPRINT', // app lock on Android 8
+  'VIBRATE', // the counter's tick
+  'WAKE_LOCK', // delivering a reminder
+  'WRITE_EXTERNAL_STORAGE', // the camera on Android 8 and 9
+];
+
+const parse = async (xml: string) => ((await XML.parseXMLAsync(xml)) as AndroidManifest).manifest;
+
+/** Merges as Gradle does: whatever any manifest asks for, less what the app's own removes. */
+async function heldPermissions(appXml: string, libraryXmls: string[]) {
+  const [own, ...others] = await Promise.all(
+    [appXml, ...libraryXmls].map(async (xml) => {
+      const manifest = await parse(xml);
+      const asked = [manifest['uses-permission'], manifest['uses-permission-sdk-23']];
+      return asked.flatMap((tags) => tags ?? []).map(({ $ }) => $);
+    })
+  );
+  const removed = own!.filter((tag) => tag['tools:node'] === 'remove');
+  return sortedSet(
+    [own!, ...others]
+      .flat()
+      .map((tag) => tag['android:name'])
+      .filter((name) => !removed.some((tag) => tag['android:name'] === name))
+      .map((name) => name.replace('android.permission.', ''))
+  );
+}
+
+let read: (file: string) => string;
+let appXml: string;
+let libraryXmls: string[];
+
+beforeAll(async () => {
+  ({ read } = await nativeProjects());
+  appXml = read('android/app/src/main/AndroidManifest.xml');
+  const libraries = linkedLibraries('android');
+  libraryXmls = ['src/main', 'src/release']
+    .flatMap((under) => libraryFiles(libraries, /^AndroidManifest.*\.xml$/, under))
+    .map((file) => readFileSync(file, 'utf8'));
+});
+
+test('the app and its libraries together hold exactly the expected permissions', async () => {
+  expect(await heldPermissions(appXml, libraryXmls)).toEqual(PERMISSIONS);
+});
+
+test('the check notices a permission that a library adds, and a block that is dropped', async () => {
+  const nosy = `<manifest>
+    <uses-permission android:name="com.google.android.gms.permission.AD_ID" />
+  </manifest>`;
+  expect(await heldPermissions(appXml, [...libraryXmls, nosy])).toContain(
+    'com.google.android.gms.permission.AD_ID'
+  );
+  const unblocked = appXml.replace(/<uses-permission[^>]*FOREGROUND_SERVICE"[^>]*>/, '');
+  expect(await heldPermissions(unblocked, libraryXmls)).toContain('FOREGROUND_SERVICE');
+});
+
+test('nothing is backed up, or copied to a new phone behind the user’s back', async () => {
+  expect((await parse(appXml)).application![0]!.$).toMatchObject({
+    'android:allowBackup': 'false',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+  });
+  const exclude = ['root', 'file', 'database', 'sharedpref', 'external'].map((domain) => ({
+    $: { domain, path: '.' },
+  }));
+  const rules = read('android/app/src/main/res/xml/data_extraction_rules.xml');
+  expect(await XML.parseXMLAsync(rules)).toEqual({
+    'data-extraction-rules': { 'cloud-backup': [{ exclude }], 'device-transfer': [{ exclude }] },
+  });
+});
+
+test('no code is downloaded, no traffic is in the clear, and no library shares its files', async () => {
+  const application = (await parse(appXml)).application![0]!;
+  expect(application['meta-data']).toContainEqual({
+    $: { 'android:name': 'expo.modules.updates.ENABLED', 'android:value': 'false' },
+  });
+  for (const xml of [appXml, ...libraryXmls]) {
+    expect(xml).not.toMatch(/usesCleartextTraffic="true"/);
+    expect(xml).not.toMatch(/<provider\b[^>]*android:exported="true"/);
+  }
+});
