@@ -4,7 +4,7 @@ export const health = {
   about: {
     healthKit: 'Fills in sleep, steps and exercise from Apple Health. Read-only.',
     healthConnect: 'Fills in sleep, steps and exercise from Health Connect. Read-only.',
-    none: 'Needs the phone app.',
+    none: 'Needs the phone app',
   },
   denied: 'Health access was not allowed; you can change it in system settings.',
   unavailable: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
@@ -33,14 +33,16 @@ function LinkedQuestionsRow({ linked }: { linked: LinkedPrompt[] }): ReactElemen
 /** Filling in fails without a word on Today. This is where the user can find out why. */
 function ReadingTrouble({ linked }: { linked: LinkedPrompt[] }): ReactElement {
   const { t } = useTranslation();
-  const { health } = useServices().ports;
+  const { health, watchForeground } = useServices().ports;
   const today = useToday();
-  const { failure } = useJournalQuery(
+  const { failure, retry } = useJournalQuery(
     useCallback(
       () => Promise.all(linked.map(({ healthSource }) => health.read(healthSource, today))),
       [health, linked, today]
     )
   );
+  // The cure is in system settings, so look again on the way back from there.
+  useEffect(() => watchForeground((active) => active && retry()), [watchForeground, retry]);
   return (
     <>
       <Message text={failure && t('health.failed', { cause: failure })} />

@@ -178,6 +178,9 @@ describe('filling in', () => {
     expect(screen.queryByText(/health store is locked/)).toBeNull();
     await press('tab', 'Settings');
     expect(screen.getByText(/could not be read: The health store is locked/)).toBeOnTheScreen();
+    ports.health.unreachable = [];
+    await returnToApp(ports);
+    expect(screen.queryByText(/could not be read/)).toBeNull();
   });
 
   test('sleep is a duration in a time prompt, and hours in a number prompt', async () => {
