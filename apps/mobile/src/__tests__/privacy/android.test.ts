@@ -17,6 +17,9 @@ const PERMISSIONS = [
   'VIBRATE', // the counter's tick
   'WAKE_LOCK', // delivering a reminder
   'WRITE_EXTERNAL_STORAGE', // the camera on Android 8 and 9
+  'health.READ_EXERCISE', // Health
+  'health.READ_SLEEP', // Health
+  'health.READ_STEPS', // Health
 ];
 
 const parse = async (xml: string) => ((await XML.parseXMLAsync(xml)) as AndroidManifest).manifest;

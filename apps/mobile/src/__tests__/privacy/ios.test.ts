@@ -31,6 +31,8 @@ test('the app can ask for exactly the expected permissions, each in words of its
   expect(asked.map(([key]) => key).sort()).toEqual([
     'NSCameraUsageDescription',
     'NSFaceIDUsageDescription',
+    'NSHealthShareUsageDescription',
+    'NSHealthUpdateUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   for (const [, text] of asked) expect(text).toMatch(/journal/i);
@@ -54,6 +56,7 @@ test('the app does nothing in the background, and shows the Files app nothing', 
 test('the app has exactly the expected entitlements, and none for push', () => {
   expect({ ...parse(ENTITLEMENTS) }).toEqual({
     'com.apple.developer.applesignin': ['Default'],
+    'com.apple.developer.healthkit': true,
   });
 });
 
