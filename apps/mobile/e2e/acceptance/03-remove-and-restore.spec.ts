@@ -32,4 +32,9 @@ test('Acceptance check 3: a removed prompt keeps its three answers', async ({ ap
     await button(app, 'Previous day').click();
     await expect(app.field('Movement')).toHaveValue(String(minutes));
   }
+
+  await app.goToTab('History');
+  const chart = app.page.getByRole('img', { name: 'Chart of Movement: 3 values' });
+  await expect(chart.locator('circle')).toHaveCount(3);
+  await expect(app.page.getByRole('listitem')).toContainText(['45 min', '0 min', '20 min']);
 });

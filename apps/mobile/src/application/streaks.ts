@@ -1,22 +1,53 @@
 import type { Journal } from '@/db/journal';
-import { readDoneDates, readJournaledDates } from '@/db/repositories/streaks';
-import type { LocalDate } from '@/domain/days';
+import { readWrittenDates, readWrittenDays } from '@/db/repositories/writtenDays';
+import {
+  ALL_TIME,
+  dayNumber,
+  daysFrom,
+  lastDays,
+  type DateRange,
+  type LocalDate,
+} from '@/domain/days';
 import type { Prompt } from '@/domain/records';
 import { dueTest } from '@/domain/repeat';
-import { streakOn } from '@/domain/streaks';
+import { tickedDays } from '@/domain/series';
+import { streakOnDay } from '@/domain/streaks';
 
-export async function taskStreak(
-  journal: Journal,
-  task: Prompt,
+import { answerSeries } from './series';
+
+/** In days. The past is read no further than the first of these that a streak ends in. */
+const LOOKS_BACK = [64, 512, 4096];
+
+async function streakFrom(
+  readDone: (range: DateRange) => Promise<number[]>,
+  isDueOn: (day: number) => boolean,
   today: LocalDate
 ): Promise<number> {
-  return streakOn(today, await journal.read((sql) => readDoneDates(sql, task.id)), dueTest(task));
+  const last = dayNumber(today);
+  for (const days of LOOKS_BACK) {
+    const streak = streakOnDay(last, await readDone(lastDays(days, today)), isDueOn);
+    if (streak < daysFrom(last - days + 1, last - 1).filter(isDueOn).length) return streak;
+  }
+  return streakOnDay(last, await readDone({ ...ALL_TIME, to: today }), isDueOn);
 }
 
-export async function journalStreak(journal: Journal, today: LocalDate): Promise<number> {
-  return streakOn(today, await journal.read(readJournaledDates));
+export function taskStreak(journal: Journal, task: Prompt, today: LocalDate): Promise<number> {
+  return streakFrom(
+    async (range) => tickedDays(await answerSeries(journal, task, range)).reverse(),
+    dueTest(task),
+    today
+  );
 }
 
-export async function writtenDays(journal: Journal): Promise<Set<LocalDate>> {
-  return new Set(await journal.read(readJournaledDates));
+export function journalStreak(journal: Journal, today: LocalDate): Promise<number> {
+  return streakFrom(
+    (range) => journal.read((sql) => readWrittenDays(sql, range)),
+    () => true,
+    today
+  );
+}
+
+/** Latest first. */
+export async function writtenDays(journal: Journal, limit?: number): Promise<Set<LocalDate>> {
+  return new Set(await journal.read((sql) => readWrittenDates(sql, limit)));
 }

@@ -29,6 +29,11 @@ const TRACK_OPEN_TODO = `BEGIN
     ) WHERE NOT done AND NOT deleted AND NOT standing;
 END`;
 
+const FORGET_SEARCH_TEXT = `BEGIN
+  INSERT INTO search_days VALUES (CAST(julianday(NEW.date) - 2440587.5 AS INTEGER), NULL)
+    ON CONFLICT DO UPDATE SET text = NULL WHERE text IS NOT NULL;
+END`;
+
 const firstSchema: Migration = {
   journal: `
     CREATE TABLE journal_state (revision INTEGER NOT NULL);
@@ -57,6 +62,9 @@ const firstSchema: Migration = {
     CREATE TABLE entries (${ENTRY});
     CREATE INDEX entries_by_date ON entries (date, deleted);
     CREATE INDEX entries_by_prompt ON entries (promptId, date);
+    -- Numbers and ticks, so that years of them are read without the text that lies between.
+    CREATE INDEX entries_with_number ON entries (promptId, type, date, value)
+      WHERE value GLOB '[-0-9tf]*' AND deleted = 0;
     CREATE INDEX entries_with_photo ON entries (value) WHERE type = 'photo';
     CREATE INDEX entries_by_revision ON entries (revision) WHERE revision IS NOT NULL;
 
@@ -72,6 +80,7 @@ const firstSchema: Migration = {
       standing INTEGER NOT NULL
     );
     CREATE INDEX items_by_date ON checklist_items (date);
+    CREATE INDEX items_written ON checklist_items (date) WHERE NOT deleted AND NOT untouched;
     CREATE INDEX items_by_origin ON checklist_items (originId, date);
     CREATE INDEX items_touched ON checklist_items (originId, date) WHERE NOT untouched;
     CREATE INDEX items_by_revision ON checklist_items (revision) WHERE revision IS NOT NULL;
@@ -80,6 +89,16 @@ const firstSchema: Migration = {
     CREATE TABLE open_todos (originId TEXT PRIMARY KEY) WITHOUT ROWID;
     CREATE TRIGGER item_added AFTER INSERT ON checklist_items ${TRACK_OPEN_TODO};
     CREATE TRIGGER item_changed AFTER UPDATE ON checklist_items ${TRACK_OPEN_TODO};
+
+    -- Each day's text, folded for search. A change only empties it; search fills it in again.
+    CREATE TABLE search_days (day INTEGER PRIMARY KEY, text TEXT);
+    CREATE INDEX search_days_emptied ON search_days (day) WHERE text IS NULL;
+    CREATE TRIGGER text_added AFTER INSERT ON entries
+      WHEN NEW.value GLOB '"*' ${FORGET_SEARCH_TEXT};
+    CREATE TRIGGER text_changed AFTER UPDATE ON entries
+      WHEN NEW.value GLOB '"*' OR OLD.value GLOB '"*' ${FORGET_SEARCH_TEXT};
+    CREATE TRIGGER item_text_added AFTER INSERT ON checklist_items ${FORGET_SEARCH_TEXT};
+    CREATE TRIGGER item_text_changed AFTER UPDATE ON checklist_items ${FORGET_SEARCH_TEXT};
 
     CREATE TABLE stopwatch_runs (${STAMP},
       promptId TEXT NOT NULL,

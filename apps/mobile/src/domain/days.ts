@@ -6,6 +6,11 @@ dayjs.extend(utc);
 /** A calendar day as YYYY-MM-DD. It names no instant, so it never moves with the time zone. */
 export type LocalDate = string;
 
+/** Both ends are included. */
+export type DateRange = { from: LocalDate; to: LocalDate };
+
+export const ALL_TIME: DateRange = { from: '0000-01-01', to: '9999-12-31' };
+
 export type Session = 'morning' | 'night';
 
 export const SESSIONS: readonly Session[] = ['morning', 'night'];
@@ -40,6 +45,20 @@ export function firstOfMonth(date: LocalDate): LocalDate {
 /** Days since 1970-01-01, for walking over years of days without parsing each one. */
 export function dayNumber(date: LocalDate): number {
   return dayjs.utc(date).diff(FIRST_NUMBERED_DAY, 'day');
+}
+
+export function dateOfDay(day: number): LocalDate {
+  return FIRST_NUMBERED_DAY.add(day, 'day').format(DATE_FORMAT);
+}
+
+/** The last `count` days, with `today` as the last of them. */
+export function lastDays(count: number, today: LocalDate): DateRange {
+  return { from: addDays(today, 1 - count), to: today };
+}
+
+/** The day numbers from `first` to `last`. */
+export function daysFrom(first: number, last: number): number[] {
+  return Array.from({ length: Math.max(0, last - first + 1) }, (_, offset) => first + offset);
 }
 
 export function daysBetween(from: LocalDate, to: LocalDate): number {

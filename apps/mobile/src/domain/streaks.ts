@@ -2,22 +2,29 @@ import { dayNumber, type LocalDate } from './days';
 
 /**
  * Consecutive due days done, counted back from today. Today breaks nothing until it has passed.
- * `doneDates` is sorted, latest first, and is read no further than the streak goes.
+ * Days are day numbers. `doneDays` is sorted, latest first.
  */
-export function streakOn(
-  today: LocalDate,
-  doneDates: readonly LocalDate[],
-  isDueOn: (day: number) => boolean = () => true
+export function streakOnDay(
+  today: number,
+  doneDays: readonly number[],
+  isDueOn: (day: number) => boolean
 ): number {
-  const todayNumber = dayNumber(today);
-  let unchecked = todayNumber - 1;
+  let unchecked = today - 1;
   let streak = 0;
-  for (const date of doneDates) {
-    const day = dayNumber(date);
-    if (day > todayNumber) continue;
+  for (const day of doneDays) {
+    if (day > today) continue;
     for (; unchecked > day; unchecked--) if (isDueOn(unchecked)) return streak;
     if (isDueOn(day)) streak++;
     unchecked = day - 1;
   }
   return streak;
+}
+
+/** The same for dates. */
+export function streakOn(
+  today: LocalDate,
+  doneDates: readonly LocalDate[],
+  isDueOn: (day: number) => boolean = () => true
+): number {
+  return streakOnDay(dayNumber(today), doneDates.map(dayNumber), isDueOn);
 }

@@ -33,6 +33,7 @@ export type Formats = ValueFormat & {
   instant: (instant: number) => string;
   /** A number as a field shows it: without grouping, so that it reads back the same. */
   editable: (value: number) => string;
+  percent: (fraction: number) => string;
   problem: (problem: Problem) => string;
 };
 
@@ -90,6 +91,7 @@ export function createFormats(locale: Locale): Formats {
         '.',
         locale.decimalMark
       ),
+    percent: (fraction) => t('values.percent', { number: Math.round(fraction * 100) }),
     yesNo: (yes) => t(yes ? 'values.yes' : 'values.no'),
     done: (done) => t(done ? 'values.done' : 'values.notDone'),
     list: (values) => values.join(', '),

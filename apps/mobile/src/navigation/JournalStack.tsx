@@ -22,6 +22,8 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const Privacy = deferred(
   async () => (await import('@/screens/privacy/PrivacyScreen')).PrivacyScreen
 );
+const Day = deferred(async () => (await import('@/screens/day/DayScreen')).DayScreen);
+const Search = deferred(async () => (await import('@/screens/search/SearchScreen')).SearchScreen);
 
 export function JournalStack(): ReactElement {
   const { drafts } = useServices();
@@ -40,6 +42,8 @@ export function JournalStack(): ReactElement {
         <Stack.Screen name="PromptEditor" component={PromptEditor} />
         <Stack.Screen name="RemovedFields" component={RemovedFields} />
         <Stack.Screen name="Privacy" component={Privacy} />
+        <Stack.Screen name="Day" component={Day} />
+        <Stack.Screen name="Search" component={Search} />
       </Stack.Navigator>
     </NavigationContainer>
   );

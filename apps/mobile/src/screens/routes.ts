@@ -17,6 +17,7 @@ export type StackRoutes = {
   PromptEditor: { promptId: string } | { session: Session; type: PromptType };
   RemovedFields: undefined;
   Day: { date: LocalDate };
+  Search: undefined;
   Privacy: undefined;
 };
 

@@ -7,6 +7,7 @@ export type Colors = Record<
   | 'accent'
   | 'onAccent'
   | 'accentWash'
+  | 'accentFaint'
   | 'error'
   | 'line'
   | 'outline'
@@ -27,6 +28,7 @@ export const COLORS: Record<Scheme, Colors> = {
     accent: '#00704e',
     onAccent: '#ffffff',
     accentWash: '#dcebe3',
+    accentFaint: '#9cc4b3',
     error: '#c0262d',
     line: '#dedbd6',
     outline: '#8a8782',
@@ -41,6 +43,7 @@ export const COLORS: Record<Scheme, Colors> = {
     accent: '#2fc795',
     onAccent: '#121212',
     accentWash: '#1b362d',
+    accentFaint: '#2b6150',
     error: '#ff7b7f',
     line: '#3a3a3a',
     outline: '#7c7c7c',

@@ -12,6 +12,7 @@ export const SIZE = {
   thumb: 20,
   day: 40,
   picture: 48,
+  chart: 180,
   /** The widest that one column of content gets. */
   column: 640,
   dialog: 480,

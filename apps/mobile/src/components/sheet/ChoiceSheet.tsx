@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import type { IconName } from '../glyphs';
 import { RadioRow } from '../Row';
 import { Sheet } from './Sheet';
 
 type Props<Value> = {
   title: string;
-  choices: readonly { value: Value; label: string; detail?: string }[];
+  choices: readonly { value: Value; label: string; detail?: string; icon?: IconName }[];
   value: Value | null;
   onChoose: (value: Value) => void;
   onClosed: () => void;

@@ -8,7 +8,7 @@ import type { Prompt, PromptType } from '@/domain/records';
 
 import { ReadOnlyEntry, ReadOnlyItems } from '../ReadOnlyAnswer';
 
-function WrittenAs({ type }: { type: PromptType }): ReactElement {
+export function WrittenAs({ type }: { type: PromptType }): ReactElement {
   const { t } = useTranslation();
   return (
     <Text variant="caption" tone="muted">

@@ -33,6 +33,7 @@ export const values = {
   done: 'Done',
   notDone: 'Not done',
   photo: 'Photo',
+  percent: '{{number}}%',
   hours: '{{count}} h',
   minutes: '{{count}} min',
   seconds: '{{count}} s',

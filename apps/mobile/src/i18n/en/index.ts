@@ -1,5 +1,6 @@
 import * as common from './common';
 import * as health from './health';
+import * as history from './history';
 import * as launch from './launch';
 import * as privacy from './privacy';
 import * as reminders from './reminders';
@@ -10,6 +11,7 @@ import * as today from './today';
 export const en = {
   ...common,
   ...health,
+  ...history,
   ...launch,
   ...privacy,
   ...reminders,

@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 
 import { DayEndRow } from './DayEndRow';
+import { PatternsRow } from './PatternsRow';
 import { ThemeRow } from './ThemeRow';
 
 export function JournalSection(): ReactElement {
@@ -13,6 +14,7 @@ export function JournalSection(): ReactElement {
     <Section title={t('settings.journal')}>
       <Card rows>
         <DayEndRow />
+        <PatternsRow />
         <ThemeRow />
       </Card>
     </Section>

@@ -2,8 +2,9 @@ import { followHealth } from './followHealth';
 import { stopAll, type Job } from './job';
 import { remind } from './remind';
 import { tidyUp } from './tidyUp';
+import { workAhead } from './workAhead';
 
-const JOBS: Job[] = [tidyUp, followHealth, remind];
+const JOBS: Job[] = [tidyUp, followHealth, remind, workAhead];
 
 /** The jobs that Today does not need. Their code is loaded once it is on screen. */
 export const startLaterJobs: Job = (services) => stopAll(...JOBS.map((job) => job(services)));

@@ -1,0 +1,49 @@
+import type { Journal } from '@/db/journal';
+import { readDeviceState, writeDeviceState } from '@/db/repositories/deviceState';
+import { readPrompts } from '@/db/repositories/prompts';
+import { readRevision } from '@/db/repositories/revision';
+import { ALL_TIME } from '@/domain/days';
+import {
+  compare,
+  strongestPatterns,
+  type Comparison,
+  type PatternResult,
+  type PromptSeries,
+} from '@/domain/patterns';
+import { activePrompts } from '@/domain/prompts';
+import { isNumeric } from '@/domain/series';
+
+import { seriesReader, type Present } from './series';
+
+const KEY = 'patterns';
+
+/** `basis` names the state of the journal, and the day, that the results hold for. */
+type KeptPatterns = { basis: string; results: PatternResult[] };
+
+/** Each prompt is compared as soon as it is read, so input gets its turn at every read. */
+export async function compareAllPairs(journal: Journal, present: Present): Promise<Comparison[]> {
+  const seriesOf = seriesReader(journal, ALL_TIME, present);
+  const earlier: PromptSeries[] = [];
+  const comparisons: Comparison[] = [];
+  for (const prompt of activePrompts(await journal.read(readPrompts)).filter(isNumeric)) {
+    const series = { ...(await seriesOf(prompt)), promptId: prompt.id };
+    comparisons.push(...earlier.map((other) => compare(other, series)));
+    earlier.push(series);
+  }
+  return comparisons;
+}
+
+/** Worked out again only once the journal has changed or the day has turned. */
+export async function currentPatterns(
+  journal: Journal,
+  present: Present
+): Promise<PatternResult[]> {
+  const basis = [await journal.read(readRevision), present.today, present.dayEndsAt].join();
+  const kept = await journal.read((sql) => readDeviceState<KeptPatterns>(sql, KEY));
+  if (kept?.basis === basis) return kept.results;
+
+  const results = strongestPatterns(await compareAllPairs(journal, present));
+  // Results that cannot be kept are as right, and are worked out again next time.
+  await journal.write((tx) => writeDeviceState(tx, KEY, { basis, results })).catch(() => {});
+  return results;
+}

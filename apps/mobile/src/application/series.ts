@@ -1,0 +1,49 @@
+import type { Journal } from '@/db/journal';
+import { readStoredSeries } from '@/db/repositories/series';
+import { readFirstAnswerDate, readWrittenDays } from '@/db/repositories/writtenDays';
+import { dayNumber, momentAt, type DateRange, type LocalDate } from '@/domain/days';
+import type { Prompt } from '@/domain/records';
+import { dueTest } from '@/domain/repeat';
+import { shownSeries, taskSeries, tickedDays, type Series } from '@/domain/series';
+
+/** Today, and the hour at which the user's days end. */
+export type Present = { today: LocalDate; dayEndsAt: number };
+
+export async function answerSeries(
+  journal: Journal,
+  prompt: Prompt,
+  range: DateRange
+): Promise<Series> {
+  return shownSeries(prompt, await journal.read((sql) => readStoredSeries(sql, prompt, range)));
+}
+
+/** The day number of a prompt's creation or first answer, whichever is earlier. */
+export async function firstDayOf(
+  journal: Journal,
+  { id, createdAt }: Prompt,
+  dayEndsAt: number
+): Promise<number> {
+  const created = momentAt(createdAt, dayEndsAt).date;
+  return dayNumber(await journal.read((sql) => readFirstAnswerDate(sql, id, created)));
+}
+
+/** Makes a reader of what charts and Patterns show: answers and, for a task, its missed days. */
+export function seriesReader(
+  journal: Journal,
+  range: DateRange,
+  { today, dayEndsAt }: Present
+): (prompt: Prompt) => Promise<Series> {
+  const todayNumber = dayNumber(today);
+  let written: number[] | undefined;
+  return async (prompt) => {
+    const answers = await answerSeries(journal, prompt, range);
+    if (prompt.type !== 'task') return answers;
+    written ??= await journal.read((sql) => readWrittenDays(sql, range));
+    const firstDay = await firstDayOf(journal, prompt, dayEndsAt);
+    const isDueOn = dueTest(prompt);
+    return taskSeries(
+      tickedDays(answers),
+      written.filter((day) => day >= firstDay && day < todayNumber && isDueOn(day))
+    );
+  };
+}

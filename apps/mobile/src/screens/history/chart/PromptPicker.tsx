@@ -1,0 +1,61 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { chartablePrompts } from '@/application/charts';
+import { Icon } from '@/components/Icon';
+import { ChoiceSheet } from '@/components/sheet/ChoiceSheet';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Prompt } from '@/domain/records';
+import { FIELDS } from '@/fields';
+import { distinctLabel } from '@/i18n/promptNames';
+import { usePrompts } from '@/state/context';
+import { SIZE, SPACE } from '@/theme';
+
+type Props = { prompt: Prompt; onChoose: (promptId: string) => void };
+
+export function PromptPicker({ prompt, onChoose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const prompts = chartablePrompts(usePrompts());
+  const [choosing, setChoosing] = useState(false);
+  const label = distinctLabel(prompt, prompts);
+  return (
+    <>
+      <Touchable
+        label={t('chart.chosen', { label })}
+        onPress={() => setChoosing(true)}
+        style={styles.picker}
+      >
+        <Text variant="heading" style={styles.label}>
+          {label}
+        </Text>
+        <Icon name="chevron-down" tone="accent" />
+      </Touchable>
+      {choosing && (
+        <ChoiceSheet
+          title={t('chart.choose')}
+          choices={prompts.map((choice) => ({
+            value: choice.id,
+            label: distinctLabel(choice, prompts),
+            icon: FIELDS[choice.type].icon,
+          }))}
+          value={prompt.id}
+          onChoose={onChoose}
+          onClosed={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    minHeight: SIZE.touch,
+    marginVertical: -SPACE.sm,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SwitchRow } from '@/components/Row';
+import { useServices, useSetting } from '@/state/context';
+
+export function PatternsRow(): ReactElement {
+  const { t } = useTranslation();
+  const { settings } = useServices();
+  return (
+    <SwitchRow
+      icon="chart-scatter-plot"
+      label={t('patterns.title')}
+      detail={t('patterns.summary')}
+      checked={useSetting('patternsEnabled')}
+      onChange={(patternsEnabled) => settings.change({ patternsEnabled })}
+    />
+  );
+}

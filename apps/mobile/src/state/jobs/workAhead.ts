@@ -1,0 +1,32 @@
+import { prepareSearch } from '@/application/search';
+
+import { loadPatterns } from '../patterns';
+import { stopAll, type Job } from './job';
+
+/** Today has long been ready by then. */
+const START_AFTER_MS = 3000;
+
+/** Gets Patterns and search ready after a launch, and after a sync or a restore brought much. */
+export const workAhead: Job = ({ journal, settings, view }) => {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  async function work(): Promise<void> {
+    const { patternsEnabled, dayEndsAt } = settings.getState();
+    if (patternsEnabled) await loadPatterns(journal, { today: view.getState().today, dayEndsAt });
+    await prepareSearch(journal);
+  }
+
+  function workSoon(): void {
+    clearTimeout(timer);
+    // Each screen does what is left when it opens, and shows the cause if that fails too.
+    timer = setTimeout(() => work().catch(() => {}), START_AFTER_MS);
+  }
+
+  workSoon();
+  return stopAll(
+    () => clearTimeout(timer),
+    journal.subscribe(({ kinds, fromCloud }) => {
+      if (kinds.has('entries') && (fromCloud || kinds.has('prompts'))) workSoon();
+    })
+  );
+};
