@@ -1,4 +1,4 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, Page } from '@playwright/test';
 
 import { APP_URL } from './address';
 
@@ -16,6 +16,10 @@ export class Problems {
       this.found.push(`Request to another origin: ${url}`);
     };
     context.on('request', (request) => checkUrl(request.url()));
+    // A socket is no request to Playwright.
+    const watchSockets = (page: Page) => page.on('websocket', (socket) => checkUrl(socket.url()));
+    context.pages().forEach(watchSockets);
+    context.on('page', watchSockets);
     context.on('weberror', (event) => this.found.push(`Page error: ${event.error().stack}`));
     // The page's policy stops a request before it is made, and reports that on the console.
     context.on('console', (message) => {
