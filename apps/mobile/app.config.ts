@@ -88,6 +88,8 @@ const config: ExpoConfig = {
       },
     ],
     './plugins/withoutAndroidBackup',
+    './plugins/widgets/withAndroidWidgets',
+    './plugins/widgets/withIosWidgets',
   ],
 };
 

@@ -1,6 +1,6 @@
-const { mkdirSync, writeFileSync } = require('node:fs');
-const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
+
+const { withAndroidXml } = require('./withAndroidXml');
 
 const RULES = 'data_extraction_rules';
 const DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external'];
@@ -22,16 +22,7 @@ const RULES_XML = [
 
 /** From Android 12 on, `allowBackup="false"` no longer stops a phone-to-phone transfer. Rules do. */
 module.exports = function withoutAndroidBackup(config) {
-  const withRules = withDangerousMod(config, [
-    'android',
-    (mod) => {
-      const folder = path.join(mod.modRequest.platformProjectRoot, 'app/src/main/res/xml');
-      mkdirSync(folder, { recursive: true });
-      writeFileSync(path.join(folder, `${RULES}.xml`), RULES_XML);
-      return mod;
-    },
-  ]);
-  return withAndroidManifest(withRules, (mod) => {
+  return withAndroidManifest(withAndroidXml(config, RULES, RULES_XML), (mod) => {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(mod.modResults);
     application.$['android:dataExtractionRules'] = `@xml/${RULES}`;
     return mod;

@@ -61,6 +61,7 @@ export const GLYPHS = {
   'shield-check-outline': 0xf0cc8,
   'swap-vertical': 0xf04e2,
   tab: 0xf04e9,
+  target: 0xf04fe,
   text: 0xf09a8,
   'text-short': 0xf09a9,
   'theme-light-dark': 0xf050e,

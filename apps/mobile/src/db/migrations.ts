@@ -109,6 +109,9 @@ const firstSchema: Migration = {
     CREATE INDEX runs_running ON stopwatch_runs (startedAt) WHERE startedAt IS NOT NULL;
     CREATE INDEX runs_by_revision ON stopwatch_runs (revision) WHERE revision IS NOT NULL;
 
+    -- Widget taps and spoken to-dos that are in the journal, until their inbox files are gone.
+    CREATE TABLE applied_actions (id TEXT PRIMARY KEY, appliedAt INTEGER NOT NULL) WITHOUT ROWID;
+
     CREATE TABLE photos (${STAMP},
       entryId TEXT NOT NULL,
       localPath TEXT NOT NULL,

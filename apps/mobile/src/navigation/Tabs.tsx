@@ -6,6 +6,7 @@ import type { TabRoutes } from '@/screens/routes';
 import { TodayScreen } from '@/screens/today/TodayScreen';
 
 import { TabBar } from './TabBar';
+import { useTodayLinks } from './useTodayLinks';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -20,6 +21,7 @@ const Settings = deferred(
 );
 
 export function Tabs(): ReactElement {
+  useTodayLinks();
   return (
     <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Today" component={TodayScreen} />

@@ -17,6 +17,7 @@ import { photoPicker } from './photoPicker';
 import { settingsStorage } from './settingsStorage';
 import { shareText } from './shareText';
 import { watchShortcuts } from './shortcuts';
+import { widgets } from './widgets';
 
 /** All that the app needs from the device. Tests put fakes here and nowhere else. */
 export const devicePorts = {
@@ -37,6 +38,7 @@ export const devicePorts = {
   tapFeedback,
   watchForeground,
   watchShortcuts,
+  widgets,
   openSystemSettings: (): Promise<void> => Linking.openSettings(),
 };
 

@@ -10,6 +10,7 @@ import { fakePhotoFiles } from '@/platform/photoFiles/photoFiles.fake';
 import type { PhotoPicker } from '@/platform/photoPicker/types';
 import type { Ports } from '@/platform/ports';
 import type { Shortcut } from '@/platform/shortcuts/types';
+import { fakeWidgets } from '@/platform/widgets/widgets.fake';
 
 import { testDatabase } from './sqlite';
 
@@ -56,6 +57,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
     tapFeedback: jest.fn(),
     watchForeground: fakeEvents<boolean>(),
     watchShortcuts: fakeEvents<Shortcut>(),
+    widgets: fakeWidgets(),
   } satisfies Ports;
   return { ...ports, database };
 }

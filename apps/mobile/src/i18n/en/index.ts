@@ -7,6 +7,7 @@ import * as reminders from './reminders';
 import * as questions from './questions';
 import * as settings from './settings';
 import * as today from './today';
+import * as widgets from './widgets';
 
 export const en = {
   ...common,
@@ -18,4 +19,5 @@ export const en = {
   ...questions,
   ...settings,
   ...today,
+  ...widgets,
 };

@@ -9,6 +9,7 @@ import { HealthSection } from './HealthSection';
 import { JournalSection } from './JournalSection';
 import { RemindersSection } from './RemindersSection';
 import { PrivacySection } from './PrivacySection';
+import { WidgetsSection } from './WidgetsSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,6 +18,7 @@ export function SettingsScreen(): ReactElement {
       <JournalSection />
       <RemindersSection />
       <HealthSection />
+      <WidgetsSection />
       <PrivacySection />
       <AboutSection />
       <JournalHealth />

@@ -1,0 +1,65 @@
+import type { Journal, Transaction } from '@/db/journal';
+import { claimAction } from '@/db/repositories/appliedActions';
+import { readPrompts } from '@/db/repositories/prompts';
+import { defaultPromptId } from '@/domain/ids';
+import { requiredTextProblem, TEXT_LIMITS, type Problem } from '@/domain/problems';
+import { blankDefinition, newPrompt } from '@/domain/prompts';
+import type { Prompt } from '@/domain/records';
+import type { InboxAction, SpokenTodo, Tap } from '@/domain/widgets/inbox';
+
+import { addToCount } from '../answers';
+import { putItemText } from '../checklists';
+import { restorePrompt } from '../prompts';
+import { pauseStopwatch, startStopwatch } from '../stopwatches';
+
+/** What became of a to-do that is still waiting for its spoken answer. Null: it was added. */
+export type TodoOutcome = { problem: Problem | null };
+
+/** A widget can be older than the journal, so its prompt may have changed since. */
+async function applyTap(tx: Transaction, { kind, promptId, date, at }: Tap): Promise<void> {
+  const prompt = (await readPrompts(tx)).find(({ id }) => id === promptId);
+  if (!prompt) return;
+  if (kind === 'count') return addToCount(tx, { prompt: { ...prompt, type: 'counter' }, date }, 1);
+  if (kind === 'pause') return pauseStopwatch(tx, { prompt, date }, at);
+  // Without its control on Today, nothing could stop it again.
+  if (prompt.type === 'stopwatch' && !prompt.removed) {
+    await startStopwatch(tx, { prompt, date }, at);
+  }
+}
+
+async function morningList(tx: Transaction, todo: SpokenTodo, blank: Prompt): Promise<Prompt> {
+  const lists = (await readPrompts(tx)).filter(
+    ({ type, session }) => type === 'checklist' && session === 'morning'
+  );
+  const list =
+    lists.find(({ removed }) => !removed) ??
+    lists.find(({ id, label }) => id === defaultPromptId('todos') || label === blank.label);
+  if (list) await restorePrompt(tx, list.id, todo.date);
+  // The default list has become something else, which is not ours to undo.
+  else await tx.save({ prompts: [blank] });
+  return list ?? blank;
+}
+
+/**
+ * The action and its id are saved together, so a kill leaves both or neither.
+ * `listLabel` names the morning checklist if one has to be made.
+ */
+export function applyAction(
+  journal: Journal,
+  action: InboxAction,
+  listLabel: string
+): Promise<TodoOutcome | void> {
+  return journal.write(async (tx) => {
+    if (!(await claimAction(tx, action.id, tx.now))) return;
+    if (action.kind !== 'addTodo') return applyTap(tx, action);
+
+    const text = action.text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
+    const problem = requiredTextProblem(text, TEXT_LIMITS.item);
+    if (!problem) {
+      const definition = { ...blankDefinition('morning', 'checklist'), label: listLabel };
+      const prompt = await morningList(tx, action, newPrompt(journal.newId(), definition, tx.now));
+      await putItemText(tx, { prompt, date: action.date, itemId: journal.newId(), text });
+    }
+    return action.confirmed ? undefined : { problem };
+  });
+}

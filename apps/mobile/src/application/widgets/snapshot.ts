@@ -1,0 +1,42 @@
+import type { Journal } from '@/db/journal';
+import { readAppliedIds } from '@/db/repositories/appliedActions';
+import { readItemsToCarry } from '@/db/repositories/checklistItems';
+import { readDay } from '@/db/repositories/days';
+import { readPrompts } from '@/db/repositories/prompts';
+import { readJournaledDates } from '@/db/repositories/streaks';
+import { addDays, type LocalDate } from '@/domain/days';
+import {
+  snapshotOf,
+  type Snapshot,
+  type SourceDay,
+  type WidgetSettings,
+} from '@/domain/widgets/snapshot';
+
+/** A flight can put the device on yesterday, and can leave tomorrow written already. */
+const LISTED_DAYS = [-1, 0, 1];
+
+/** One turn at the database, so that the figures and the applied ids agree. */
+export function readSnapshot(
+  journal: Journal,
+  today: LocalDate,
+  settings: WidgetSettings
+): Promise<Snapshot> {
+  return journal.read(async (sql) => {
+    async function day(offset: number): Promise<SourceDay> {
+      const date = addDays(today, offset);
+      return {
+        date,
+        records: await readDay(sql, date),
+        carried: await readItemsToCarry(sql, date),
+      };
+    }
+    const sources = {
+      prompts: await readPrompts(sql),
+      journaledDates: await readJournaledDates(sql),
+      appliedIds: await readAppliedIds(sql),
+      days: await Promise.all(LISTED_DAYS.map(day)),
+      laterDay: await day(Math.max(...LISTED_DAYS) + 1),
+    };
+    return snapshotOf(sources, settings);
+  });
+}

@@ -1,0 +1,116 @@
+import { shownValue } from '../answers';
+import { listOn } from '../checklists';
+import { NOTHING_STORED, type DayRecords } from '../dayRecords';
+import type { LocalDate } from '../days';
+import { activePrompts } from '../prompts';
+import type { ChecklistItem, Prompt, PromptType } from '../records';
+import type { Settings } from '../settings';
+import { streakOn } from '../streaks';
+
+export type WidgetSettings = Pick<Settings, 'appLock' | 'dayEndsAt' | 'widgetGoalPromptId'>;
+
+type DayFigures = {
+  /** Written days in a row that end on this one. */
+  daysInARow: number;
+  goalValue: number;
+  todo: string | null;
+  count: number;
+  stopwatchMs: number;
+};
+
+/** A null label makes the widget show its own name. */
+type Subject = { promptId: string; label: string | null };
+
+/** All that the widgets know of the journal. See data/contracts/widget-snapshot.schema.json. */
+export type Snapshot = {
+  version: 1;
+  dayEndsAt: number;
+  hidesText: boolean;
+  /** Inbox actions that the figures include already, so a widget must not add them again. */
+  appliedIds: string[];
+  goal: { label: string | null; unit: string | null; target: number | null } | null;
+  counter: Subject | null;
+  stopwatch: Subject | null;
+  run: { date: LocalDate; startedAt: number; accumulatedMs: number } | null;
+  days: Record<LocalDate, DayFigures>;
+  otherDays: DayFigures;
+};
+
+/** `carried` holds the to-dos that would be carried to the day if the app were opened on it. */
+export type SourceDay = { date: LocalDate; records: DayRecords; carried: ChecklistItem[] };
+
+type Sources = {
+  prompts: Prompt[];
+  /** Latest first. */
+  journaledDates: LocalDate[];
+  appliedIds: string[];
+  days: SourceDay[];
+  /** A day after those, which stands for every day that is not listed. */
+  laterDay: SourceDay;
+};
+
+function ofType<T extends Prompt>(prompts: readonly T[], type: PromptType): T[] {
+  return activePrompts(prompts).filter((prompt) => prompt.type === type);
+}
+
+export function goalChoices<T extends Prompt>(prompts: readonly T[]): T[] {
+  return ofType(prompts, 'number');
+}
+
+/** The chosen number prompt, or else the first that has a goal. */
+export function goalPrompt(prompts: readonly Prompt[], chosenId: string | null): Prompt | null {
+  const choices = goalChoices(prompts);
+  return (
+    choices.find(({ id }) => id === chosenId) ?? choices.find(({ goal }) => goal !== null) ?? null
+  );
+}
+
+function firstOpenTodo(prompts: Prompt[], { date, records, carried }: SourceDay): string | null {
+  const items = ofType(prompts, 'checklist').flatMap((prompt) =>
+    listOn(prompt, date, [
+      ...(records[prompt.id] ?? NOTHING_STORED).items,
+      ...carried.filter(({ promptId }) => promptId === prompt.id),
+    ])
+  );
+  return items.find(({ done }) => !done)?.text ?? null;
+}
+
+function numberOn({ records }: SourceDay, prompt: Prompt | null): number {
+  return Number((prompt && shownValue(prompt, records[prompt.id]?.entries ?? [])) ?? 0);
+}
+
+export function snapshotOf(sources: Sources, settings: WidgetSettings): Snapshot {
+  const { prompts, journaledDates, appliedIds, days, laterDay } = sources;
+  const { appLock: hidesText, dayEndsAt } = settings;
+  const goal = goalPrompt(prompts, settings.widgetGoalPromptId);
+  const [counter = null] = ofType(prompts, 'counter');
+  const [stopwatch = null] = ofType(prompts, 'stopwatch');
+  const running = stopwatch && laterDay.records[stopwatch.id]?.running;
+
+  const shown = (text: string | null): string | null => (hidesText ? null : text);
+  const subject = (prompt: Prompt | null): Subject | null =>
+    prompt && { promptId: prompt.id, label: shown(prompt.label) };
+  const figures = (day: SourceDay): DayFigures => ({
+    daysInARow: journaledDates.includes(day.date) ? streakOn(day.date, journaledDates) : 0,
+    goalValue: numberOn(day, goal),
+    todo: shown(firstOpenTodo(prompts, day)),
+    count: numberOn(day, counter),
+    stopwatchMs: numberOn(day, stopwatch),
+  });
+
+  return {
+    version: 1,
+    dayEndsAt,
+    hidesText,
+    appliedIds,
+    goal: goal && { label: shown(goal.label), unit: shown(goal.unit), target: goal.goal },
+    counter: subject(counter),
+    stopwatch: subject(stopwatch),
+    run: running?.startedAt
+      ? { date: running.date, startedAt: running.startedAt, accumulatedMs: running.accumulatedMs }
+      : null,
+    days: Object.fromEntries(days.map((day) => [day.date, figures(day)])),
+    // Whatever a wrong clock once wrote on that day must not show on all the others.
+    otherDays: { ...figures({ ...laterDay, records: {} }), daysInARow: 0 },
+  };
+}

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Row';
+import { Section } from '@/components/Section';
+import { ChoiceSheet } from '@/components/sheet/ChoiceSheet';
+import { Text } from '@/components/Text';
+import { goalChoices, goalPrompt } from '@/domain/widgets/snapshot';
+import { usePrompts, useServices, useSetting } from '@/state/context';
+
+function GoalRow(): ReactElement {
+  const { t } = useTranslation();
+  const { settings, format } = useServices();
+  const prompts = usePrompts();
+  const chosen = goalPrompt(prompts, useSetting('widgetGoalPromptId'));
+  const [choosing, setChoosing] = useState(false);
+  const choices = goalChoices(prompts).map(({ id, label, goal, unit }) => ({
+    value: id,
+    label,
+    detail:
+      goal === null
+        ? t('widgets.noGoal')
+        : t('widgets.dailyGoal', { goal: format.number(goal, unit) }),
+  }));
+
+  if (choices.length === 0) {
+    return <Row icon="target" label={t('widgets.goal')} detail={t('widgets.noNumbers')} />;
+  }
+  return (
+    <>
+      <Row
+        opens
+        icon="target"
+        label={t('widgets.goal')}
+        detail={chosen?.label ?? t('widgets.notChosen')}
+        onPress={() => setChoosing(true)}
+      />
+      {choosing && (
+        <ChoiceSheet
+          title={t('widgets.goal')}
+          choices={choices}
+          value={chosen?.id ?? null}
+          onChoose={(widgetGoalPromptId) => settings.change({ widgetGoalPromptId })}
+          onClosed={() => setChoosing(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function WidgetsSection(): ReactElement {
+  const { t } = useTranslation();
+  const { widgets } = useServices().ports;
+  const appLock = useSetting('appLock');
+  const onPhone = [
+    t('widgets.howTo'),
+    ...(appLock ? [t('widgets.locked')] : []),
+    t(Platform.OS === 'ios' ? 'voice.siri' : 'voice.android'),
+  ];
+  return (
+    <Section title={t('widgets.title')}>
+      <Card rows>
+        <GoalRow />
+      </Card>
+      {(widgets ? onPhone : [t('widgets.needsPhone')]).map((note) => (
+        <Text key={note} variant="caption" tone="muted">
+          {note}
+        </Text>
+      ))}
+    </Section>
+  );
+}
