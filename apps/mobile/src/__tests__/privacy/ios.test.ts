@@ -57,6 +57,7 @@ test('the app has exactly the expected entitlements, and none for push', () => {
   expect({ ...parse(ENTITLEMENTS) }).toEqual({
     'com.apple.developer.applesignin': ['Default'],
     'com.apple.developer.healthkit': true,
+    'com.apple.security.application-groups': ['group.app.morningnight.journal'],
   });
 });
 
