@@ -39,7 +39,12 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
-    entitlements: {},
+    usesAppleSignIn: true,
+    entitlements: {
+      'com.apple.developer.icloud-services': ['CloudDocuments'],
+      'com.apple.developer.icloud-container-identifiers': [ICLOUD_CONTAINER],
+      'com.apple.developer.ubiquity-container-identifiers': [ICLOUD_CONTAINER],
+    },
     privacyManifests: {
       NSPrivacyTracking: false,
       NSPrivacyTrackingDomains: [],
@@ -67,6 +72,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single' },
   plugins: [
+    'expo-apple-authentication',
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     [
       'expo-image-picker',

@@ -2,6 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { causeOf } from '@/domain/causes';
 import { photoFileName } from '@/domain/promptTypes/photo';
@@ -16,8 +17,13 @@ type Source = { uri: string } | { failure: string } | null;
 
 function usePhotoSource(photoId: string): Source {
   const { t } = useTranslation();
-  const { photoFiles } = useServices().ports;
+  const { ports, sync } = useServices();
+  const { photoFiles } = ports;
   const [source, setSource] = useState<Source>(null);
+  // A synced photo's file can arrive after its record, while its card is on screen.
+  const hasArrived = useStore(sync, ({ arrivedPhotos }) =>
+    arrivedPhotos.has(photoFileName(photoId))
+  );
   useEffect(() => {
     let wanted = true;
     const opening = photoFiles.open(photoFileName(photoId));
@@ -33,7 +39,7 @@ function usePhotoSource(photoId: string): Source {
         () => {}
       );
     };
-  }, [photoFiles, photoId, t]);
+  }, [photoFiles, photoId, hasArrived, t]);
   return source;
 }
 

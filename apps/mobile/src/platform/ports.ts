@@ -18,12 +18,15 @@ import { settingsStorage } from './settingsStorage';
 import { shareText } from './shareText';
 import { watchShortcuts } from './shortcuts';
 import { widgets } from './widgets';
+import { signIn } from './signIn';
+import { cloud } from './sync';
 
 /** All that the app needs from the device. Tests put fakes here and nowhere else. */
 export const devicePorts = {
   clock: systemClock,
   deviceLock,
   health,
+  cloud,
   lastWords,
   locale: deviceLocale,
   newId: (): string => randomUUID(),
@@ -35,6 +38,7 @@ export const devicePorts = {
   setAppearance,
   settingsStorage,
   shareText,
+  signIn,
   tapFeedback,
   watchForeground,
   watchShortcuts,

@@ -9,6 +9,7 @@ import { saveLastWords } from './lastWords';
 import { createNotices, type Notices } from './notices';
 import { loadPage, type PageStore } from './page';
 import { createSettings, type SettingsStore } from './settings';
+import { createSyncState, type SyncState } from './sync';
 import { createView, type ViewStore } from './view';
 
 /** One open journal and the state around it. */
@@ -23,6 +24,7 @@ export type Services = {
   page: PageStore;
   autosave: Autosave;
   drafts: Drafts;
+  sync: SyncState;
 };
 
 /** `onWaiting` is called if another window holds the journal. */
@@ -41,6 +43,7 @@ export async function openServices(ports: Ports, onWaiting: () => void): Promise
   const autosave = createAutosave(journal);
   const drafts = createDrafts(autosave, clock);
   await saveLastWords(autosave, ports.lastWords);
+  const sync = createSyncState(settings.getState().syncEnabled);
 
   settings.subscribe(view.refresh);
   view.subscribe(({ date, session }, before) => {
@@ -50,5 +53,5 @@ export async function openServices(ports: Ports, onWaiting: () => void): Promise
   journal.subscribe(({ fromCloud }) => {
     if (fromCloud) drafts.reassert();
   });
-  return { ports, journal, format, notices, settings, appLock, view, page, autosave, drafts };
+  return { ports, journal, format, notices, settings, appLock, view, page, autosave, drafts, sync };
 }

@@ -11,6 +11,8 @@ import type { PhotoPicker } from '@/platform/photoPicker/types';
 import type { Ports } from '@/platform/ports';
 import type { Shortcut } from '@/platform/shortcuts/types';
 import { fakeWidgets } from '@/platform/widgets/widgets.fake';
+import { fakeSignIn } from '@/platform/signIn/signIn.fake';
+import { fakeCloud } from '@/platform/sync/cloud.fake';
 
 import { testDatabase } from './sqlite';
 
@@ -39,6 +41,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
     clock: fakeClock(),
     deviceLock: fakeDeviceLock(),
     health: fakeHealth(),
+    cloud: fakeCloud(),
     lastWords: { hold: (text: string | null) => void (held = text), held: () => held },
     locale: (): Locale => ({ tag: 'en-US', decimalMark: '.', uses24Hours: false, firstWeekday: 0 }),
     newId: (): string => randomUUID(),
@@ -54,6 +57,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
       save: async (next: Settings) => void (stored = next),
     },
     shareText: jest.fn(async (_text: string): Promise<'offered' | 'copied'> => 'offered'),
+    signIn: fakeSignIn(),
     tapFeedback: jest.fn(),
     watchForeground: fakeEvents<boolean>(),
     watchShortcuts: fakeEvents<Shortcut>(),

@@ -57,6 +57,9 @@ test('the app has exactly the expected entitlements, and none for push', () => {
   expect({ ...parse(ENTITLEMENTS) }).toEqual({
     'com.apple.developer.applesignin': ['Default'],
     'com.apple.developer.healthkit': true,
+    'com.apple.developer.icloud-container-identifiers': ['iCloud.app.morningnight.journal'],
+    'com.apple.developer.icloud-services': ['CloudDocuments'],
+    'com.apple.developer.ubiquity-container-identifiers': ['iCloud.app.morningnight.journal'],
     'com.apple.security.application-groups': ['group.app.morningnight.journal'],
   });
 });

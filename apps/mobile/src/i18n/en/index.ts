@@ -6,6 +6,7 @@ import * as privacy from './privacy';
 import * as reminders from './reminders';
 import * as questions from './questions';
 import * as settings from './settings';
+import * as sync from './sync';
 import * as today from './today';
 import * as widgets from './widgets';
 
@@ -18,6 +19,7 @@ export const en = {
   ...reminders,
   ...questions,
   ...settings,
+  ...sync,
   ...today,
   ...widgets,
 };

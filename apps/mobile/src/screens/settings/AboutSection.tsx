@@ -5,6 +5,7 @@ import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 
 import { ShareAppRow } from './ShareAppRow';
+import { SignOutRow } from './SignOutRow';
 
 export function AboutSection(): ReactElement {
   const { t } = useTranslation();
@@ -12,6 +13,7 @@ export function AboutSection(): ReactElement {
     <Section title={t('settings.about')}>
       <Card rows>
         <ShareAppRow />
+        <SignOutRow />
       </Card>
     </Section>
   );

@@ -10,11 +10,13 @@ import { JournalSection } from './JournalSection';
 import { RemindersSection } from './RemindersSection';
 import { PrivacySection } from './PrivacySection';
 import { WidgetsSection } from './WidgetsSection';
+import { SyncSection } from './SyncSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen title={t('tabs.Settings')}>
+      <SyncSection />
       <JournalSection />
       <RemindersSection />
       <HealthSection />

@@ -7,6 +7,7 @@ import { createDefaultPrompts } from '@/application/firstLaunch';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { Message } from '@/components/Message';
 import { Row } from '@/components/Row';
 import { ScreenFrame } from '@/components/Screen';
 import { Text } from '@/components/Text';
@@ -14,14 +15,18 @@ import { defaultPromptWords } from '@/i18n/defaultPromptWords';
 import { useServices } from '@/state/context';
 import { SIZE, SPACE } from '@/theme';
 
+import { SignInButton } from '../signIn/SignInButton';
+import { useSignIn } from '../signIn/useSignIn';
+
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const { journal, notices } = useServices();
+  const { journal, notices, ports } = useServices();
   const { bottom } = useSafeAreaInsets();
 
   function begin(): void {
     createDefaultPrompts(journal, defaultPromptWords()).catch(notices.fail);
   }
+  const signingIn = useSignIn(begin);
 
   return (
     <ScreenFrame>
@@ -53,7 +58,20 @@ export function WelcomeScreen(): ReactElement {
             />
           </Card>
         </View>
-        <Button label={t('welcome.withoutSync')} onPress={begin} />
+        <Message text={signingIn.problem} />
+        {ports.signIn ? (
+          <SignInButton {...signingIn} />
+        ) : (
+          <Text variant="caption" tone="muted" style={styles.note}>
+            {t('signIn.needsPhone')}
+          </Text>
+        )}
+        <Button
+          label={t('welcome.withoutSync')}
+          look={ports.signIn ? 'plain' : 'filled'}
+          disabled={signingIn.busy}
+          onPress={begin}
+        />
       </ScrollView>
     </ScreenFrame>
   );
@@ -69,5 +87,6 @@ const styles = StyleSheet.create({
     padding: SPACE.xl,
   },
   promise: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
+  note: { textAlign: 'center' },
   marks: { flexDirection: 'row', gap: SPACE.sm },
 });

@@ -1,11 +1,15 @@
 import { followHealth } from './followHealth';
 import { stopAll, type Job } from './job';
+import { keepInSync } from './keepInSync';
 import { remind } from './remind';
 import { serveWidgets } from './serveWidgets';
 import { tidyUp } from './tidyUp';
 import { workAhead } from './workAhead';
 
-const JOBS: Job[] = [tidyUp, serveWidgets, followHealth, remind, workAhead];
+/** The sweep of unused photo files would take a download in progress for a leftover. */
+const tidyUpThenSync: Job = (services) => keepInSync(services, tidyUp(services));
+
+const JOBS: Job[] = [tidyUpThenSync, serveWidgets, followHealth, remind, workAhead];
 
 /** The jobs that Today does not need. Their code is loaded once it is on screen. */
 export const startLaterJobs: Job = (services) => stopAll(...JOBS.map((job) => job(services)));

@@ -1,0 +1,107 @@
+import type { Journal } from '@/db/journal';
+import { readCounterparts } from '@/db/repositories/outbox';
+import { RECORD_KINDS } from '@/db/tables';
+import { isLater, type Stamp, type StampedSet } from '@/domain/records';
+import { dueForFolding, foldableRuns } from '@/domain/sync/batchNames';
+import type { Sql } from '@/platform/database/types';
+
+import { countOf } from './batchFormat';
+import { saveProgress, type Progress } from './progress';
+import type { Batch, SyncStore } from './syncStore';
+
+export type Compactor = { journal: Journal; store: SyncStore };
+
+/** The latest of each record, tombstones included, unless the cloud holds a later one elsewhere. */
+async function stillCurrent(sql: Sql, sets: readonly StampedSet[]): Promise<StampedSet> {
+  const current: StampedSet = {};
+  for (const kind of RECORD_KINDS) {
+    const latest = new Map<string, Stamp & { id: string }>();
+    for (const record of sets.flatMap<Stamp & { id: string }>((set) => set[kind] ?? [])) {
+      const other = latest.get(record.id);
+      if (!other || isLater(record, other)) latest.set(record.id, record);
+    }
+    const records = [...latest.values()];
+    const sent = await readCounterparts(sql, kind, records, { sentOnly: true });
+    const kept = records.filter((record) => !isLater(sent.get(record.id) ?? record, record));
+    if (kept.length > 0) Object.assign(current, { [kind]: kept });
+  }
+  return current;
+}
+
+/** Writes one batch in place of a run. Null when some of the run cannot be read just now. */
+async function foldRun(
+  { journal, store }: Compactor,
+  progress: Progress,
+  run: readonly Batch[]
+): Promise<Progress | null> {
+  const sets: StampedSet[] = [];
+  for (const batch of run) {
+    const reading = await store.read(batch);
+    if ('records' in reading) sets.push(reading.records);
+    else {
+      // The journal holds what a damaged batch held, and uploads it again once the batch is gone.
+      if (reading.problem === 'damagedFile') await store.remove(batch.name);
+      return null;
+    }
+  }
+  const records = await journal.read((sql) => stillCurrent(sql, sets));
+  if (run.length === 1 && countOf(records) === run[0]?.count) return progress;
+  const fold = await store.fold(run, records);
+  const { cursor, retiring } = progress;
+  const batches = [...retiring.batches, ...run.map(({ name }) => name)];
+  return journal.write((tx) =>
+    saveProgress(tx, {
+      ...progress,
+      cursor: [...cursor, fold],
+      retiring: { batches, folds: [...retiring.folds, fold] },
+    })
+  );
+}
+
+/** Folds the small batches that this device has written lately. */
+export async function foldLatest(
+  compactor: Compactor,
+  progress: Progress,
+  batches: readonly Batch[]
+): Promise<Progress> {
+  const run = dueForFolding(batches.filter(({ series }) => series === compactor.journal.deviceId));
+  return (run.length > 0 && (await foldRun(compactor, progress, run))) || progress;
+}
+
+/**
+ * Rewrites every batch that holds something outdated, which is how cleared text leaves the cloud.
+ * Other devices' series are included, because a phone that was replaced never tidies its own.
+ */
+export async function scrub(
+  compactor: Compactor,
+  before: Progress,
+  batches: readonly Batch[]
+): Promise<Progress> {
+  let progress = before;
+  for (const name of new Set(batches.map(({ series }) => series))) {
+    for (const run of foldableRuns(batches.filter(({ series }) => series === name))) {
+      const folded = await foldRun(compactor, progress, run);
+      if (!folded) return progress;
+      progress = folded;
+    }
+  }
+  return compactor.journal.write((tx) => saveProgress(tx, { ...progress, scrubbedAt: tx.now }));
+}
+
+/** Removes folded batches, but only once everything that replaces them is in the cloud. */
+export async function retireFolded(
+  { journal, store }: Compactor,
+  progress: Progress
+): Promise<Progress> {
+  const { retiring, cursor } = progress;
+  if (retiring.folds.length === 0) return progress;
+  const { batches, incomplete } = await store.pull(cursor);
+  if (incomplete || batches.some(({ uploaded }) => !uploaded)) return progress;
+  // A fold that another device has folded in turn leaves its batches to a later fold.
+  if (retiring.folds.every((fold) => batches.some(({ name }) => name === fold))) {
+    for (const name of retiring.batches) await store.remove(name);
+  }
+  return journal.write((tx) =>
+    saveProgress(tx, { ...progress, retiring: { batches: [], folds: [] } })
+  );
+}

@@ -1,0 +1,66 @@
+import type { Journal } from '@/db/journal';
+import { markSent, readOutbox } from '@/db/repositories/outbox';
+import type { StampedSet } from '@/domain/records';
+import { RECORDS_PER_BATCH } from '@/domain/sync/batchNames';
+
+import { saveProgress, startOver, type Progress } from './progress';
+import { receive } from './receive';
+import { tidyCursor, type Batch, type Reading, type SyncStore } from './syncStore';
+
+type Parties = { journal: Journal; store: SyncStore; onRecords: (records: StampedSet) => void };
+
+/** A batch that could not be read. It stays out of the cursor, so it is tried again. */
+type Unread = { name: string } & Exclude<Reading, { records: StampedSet }>;
+
+export type Pulled = { progress: Progress; batches: Batch[]; unread: Unread[] };
+
+/** Each batch is merged whole or not at all, together with its place in the cursor. */
+export async function pullAll(
+  { journal, store, onRecords }: Parties,
+  before: Progress
+): Promise<Pulled> {
+  let progress = before;
+  const pull = await store.pull(progress.cursor);
+  if (pull.incomplete) progress = await startOver(journal, progress.account, progress.scrubbedAt);
+
+  const unread: Unread[] = [];
+  for (const batch of pull.incomplete ? [...pull.batches].reverse() : pull.unread) {
+    const reading = await store.read(batch);
+    if (!('records' in reading)) {
+      unread.push({ ...reading, name: batch.name });
+      continue;
+    }
+    const next = { ...progress, cursor: [...progress.cursor, batch.name] };
+    progress = await journal.write(async (tx) => {
+      await receive(tx, reading.records, journal.deviceId);
+      return saveProgress(tx, next);
+    });
+    onRecords(reading.records);
+  }
+  const cursor = tidyCursor(progress.cursor, pull.batches);
+  if (cursor.length < progress.cursor.length) {
+    const next = { ...progress, cursor };
+    progress = await journal.write((tx) => saveProgress(tx, next));
+  }
+  return { progress, batches: pull.batches, unread };
+}
+
+/** The journal is free while a batch is on its way, so a local write never waits for the cloud. */
+export async function pushAll(
+  { journal, store, onRecords }: Parties,
+  before: Progress
+): Promise<Progress> {
+  let progress = before;
+  for (;;) {
+    const outbox = await journal.read((sql) => readOutbox(sql, RECORDS_PER_BATCH));
+    if (outbox.count === 0) return progress;
+    const next = { ...progress, cursor: [...progress.cursor, await store.push(outbox.records)] };
+    progress = await journal.write(async (tx) => {
+      await markSent(tx, outbox.records, outbox.revision);
+      return saveProgress(tx, next);
+    });
+    onRecords(outbox.records);
+    // What was typed meanwhile waits for the next sync, and does not become a file per keystroke.
+    if (outbox.count < RECORDS_PER_BATCH) return progress;
+  }
+}

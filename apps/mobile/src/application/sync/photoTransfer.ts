@@ -1,0 +1,71 @@
+import type { Journal } from '@/db/journal';
+import { readPhotoIdsInUse } from '@/db/repositories/photos';
+import { readAnswerPhotoIds, readPhotoIdsDroppedBefore } from '@/db/repositories/syncedPhotos';
+import { photoFileName } from '@/domain/promptTypes/photo';
+import type { PhotoFiles } from '@/platform/photoFiles/types';
+import type { CloudFolder } from '@/platform/sync/types';
+
+import { LARGEST_FILE_BYTES } from './batchFormat';
+
+export type PhotoPlaces = {
+  journal: Journal;
+  folder: CloudFolder;
+  photoFiles: PhotoFiles;
+  onPhotoArrived: (name: string) => void;
+};
+
+/** `more` goes on at once; `waiting` is for files that the cloud has yet to deliver. */
+export type PhotosLeft = 'none' | 'more' | 'waiting';
+
+/** Text gets its turn between rounds, so years of photos never hold up today's entry. */
+const PHOTOS_PER_ROUND = 40;
+/** Asking for a file that has not arrived can take many seconds. */
+const LATE_PHOTOS_PER_ROUND = 5;
+
+/** Every name comes from a photo's id, never from the cloud's listing. */
+export async function transferPhotos(places: PhotoPlaces): Promise<PhotosLeft> {
+  const { journal, folder, photoFiles } = places;
+  const answers = new Set((await journal.read(readAnswerPhotoIds)).map(photoFileName));
+  const inUse = (await journal.read(readPhotoIdsInUse)).map(photoFileName);
+  if (inUse.length === 0) return 'none';
+  const here = new Set((await photoFiles.list()).map(({ name }) => name));
+  const there = new Map((await folder.list('photos')).map(({ name, size }) => [name, size]));
+
+  let moved = 0;
+  let pending = 0;
+  for (const name of new Set([...answers, ...inUse])) {
+    if (moved === PHOTOS_PER_ROUND) return 'more';
+    const size = there.get(name);
+    // An earlier version is fetched while the cloud still has it, but never sent.
+    if (size === undefined && here.has(name) && answers.has(name)) {
+      const bytes = await photoFiles.read(name);
+      if (!bytes) continue;
+      await folder.write('photos', name, bytes);
+      moved++;
+    } else if (size && size <= LARGEST_FILE_BYTES && !here.has(name)) {
+      if (pending === LATE_PHOTOS_PER_ROUND) continue;
+      const bytes = await folder.read('photos', name);
+      if (bytes?.length !== size) {
+        pending++;
+        continue;
+      }
+      await photoFiles.write(name, bytes);
+      places.onPhotoArrived(name);
+      moved++;
+    }
+  }
+  return pending > 0 ? 'waiting' : 'none';
+}
+
+/** A file of which the journal knows nothing stays, because its record may be on its way. */
+export async function removeDroppedPhotos(
+  { journal, folder }: PhotoPlaces,
+  droppedBefore: number
+): Promise<void> {
+  const ids = await journal.read((sql) => readPhotoIdsDroppedBefore(sql, droppedBefore));
+  if (ids.length === 0) return;
+  const dropped = new Set(ids.map(photoFileName));
+  for (const { name } of await folder.list('photos')) {
+    if (dropped.has(name)) await folder.remove('photos', name);
+  }
+}

@@ -1,0 +1,102 @@
+import type { StampedSet } from '@/domain/records';
+import { batchName, parseBatchNames, standsFor, type BatchName } from '@/domain/sync/batchNames';
+import type { CloudFile, CloudFolder } from '@/platform/sync/types';
+
+import { countOf, decodeBatch, encodeBatch, sizeProblem, type Decoded } from './batchFormat';
+
+/** The names of the batch files whose records the journal holds. */
+export type Cursor = string[];
+
+export type Batch = BatchName & CloudFile;
+
+export type Pull = {
+  /** Every batch in the folder, in the order of each series. */
+  batches: Batch[];
+  /** Those that the cursor lacks, latest first, so that a new device shows this week first. */
+  unread: Batch[];
+  /** The folder no longer holds all that the cursor has seen. */
+  incomplete: boolean;
+};
+
+export type Reading = Decoded | { problem: 'notArrived' };
+
+/** The user's cloud as a store of records, kept in files that never change once written. */
+export type SyncStore = {
+  /** The id of the account in reach. Throws a `CloudError` if the cloud is unavailable or refuses. */
+  status: () => Promise<string>;
+  pull: (since: Cursor) => Promise<Pull>;
+  /** Adds the next batch of this device's series, and gives its name. */
+  push: (records: StampedSet) => Promise<string>;
+  read: (batch: Batch) => Promise<Reading>;
+  /** Adds a batch that stands for a run of others, and gives its name. */
+  fold: (run: readonly BatchName[], records: StampedSet) => Promise<string>;
+  remove: (name: string) => Promise<void>;
+};
+
+/** Drops the names of batches that are gone, once the batch that stands for them has been read. */
+export function tidyCursor(cursor: Cursor, batches: readonly Batch[]): Cursor {
+  const known = new Set(cursor);
+  const read = batches.filter(({ name }) => known.has(name));
+  const listed = new Set(read.map(({ name }) => name));
+  return parseBatchNames(cursor)
+    .filter((seen) => listed.has(seen.name) || !read.some((batch) => standsFor(batch, seen)))
+    .map(({ name }) => name);
+}
+
+export function createSyncStore(
+  folder: CloudFolder,
+  ownSeries: string,
+  newId: () => string
+): SyncStore {
+  let lastNumber = 0;
+
+  async function add(
+    range: Pick<BatchName, 'series' | 'first' | 'last'>,
+    records: StampedSet
+  ): Promise<string> {
+    const name = batchName({ ...range, count: countOf(records) }, newId());
+    await folder.write('batches', name, encodeBatch(records));
+    return name;
+  }
+
+  async function pull(since: Cursor): Promise<Pull> {
+    const files = new Map((await folder.list('batches')).map((file) => [file.name, file]));
+    const batches = parseBatchNames([...files.keys()]).map(
+      (batch) => ({ ...batch, ...files.get(batch.name) }) as Batch
+    );
+    const seen = parseBatchNames(since);
+    const own = [...batches, ...seen].filter(({ series }) => series === ownSeries);
+    lastNumber = Math.max(0, ...own.map(({ last }) => last));
+    const known = new Set(since);
+    return {
+      batches,
+      unread: batches.filter(({ name }) => !known.has(name)).reverse(),
+      incomplete: seen.some(
+        (old) => !files.has(old.name) && !batches.some((batch) => standsFor(batch, old))
+      ),
+    };
+  }
+
+  async function read({ name, size }: Batch): Promise<Reading> {
+    const tooLarge = sizeProblem(size);
+    if (tooLarge) return tooLarge;
+    const bytes = await folder.read('batches', name);
+    return bytes?.length === size ? decodeBatch(bytes) : { problem: 'notArrived' };
+  }
+
+  return {
+    status: folder.connect,
+    pull,
+    read,
+    push: (records) => {
+      lastNumber++;
+      return add({ series: ownSeries, first: lastNumber, last: lastNumber }, records);
+    },
+    fold: (run, records) => {
+      const first = Math.min(...run.map((batch) => batch.first));
+      const last = Math.max(...run.map((batch) => batch.last));
+      return add({ series: run[0]?.series ?? ownSeries, first, last }, records);
+    },
+    remove: (name) => folder.remove('batches', name),
+  };
+}
