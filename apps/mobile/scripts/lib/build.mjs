@@ -16,7 +16,8 @@ const NOT_BUILT_FROM = [
 export function exportBundles(args, options) {
   return run('expo', ['export', ...args], {
     stdio: ['ignore', 'ignore', 'inherit'],
-    env: { EXPO_OFFLINE: '1' },
+    // Nothing is signed here, but the widget plugin warns whenever it is given no team.
+    env: { EXPO_OFFLINE: '1', APPLE_TEAM_ID: 'unused' },
     ...options,
   });
 }
