@@ -3,7 +3,7 @@ const { AndroidConfig, withAndroidManifest } = require('expo/config-plugins');
 const { withAndroidXml } = require('../withAndroidXml');
 
 /** The classes and resources are in modules/widget-bridge. */
-const PACKAGE = 'expo.modules.widgetbridge';
+const PACKAGE = 'app.morningnight.widgetbridge';
 const ADD_TODO_ACTIVITY = `${PACKAGE}.AddTodoActivity`;
 const WIDGETS = ['Streak', 'Goal', 'Todo', 'Counter', 'Stopwatch'];
 

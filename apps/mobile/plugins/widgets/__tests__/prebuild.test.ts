@@ -17,7 +17,7 @@ const kotlin = nativeSources('.kt')
   .map(({ text }) => text)
   .join('\n');
 const nameOf = ({ $ }) => $['android:name'];
-const classOf = (element) => nameOf(element).replace('expo.modules.widgetbridge.', '');
+const classOf = (element) => nameOf(element).replace('app.morningnight.widgetbridge.', '');
 
 let folder: string;
 let read: (file: string) => string;

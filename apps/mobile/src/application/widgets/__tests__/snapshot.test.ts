@@ -1,0 +1,65 @@
+import { storedDay } from '@/test-utils/journal';
+import { contract } from '@/test-utils/widgets';
+
+import { userEntry } from '../../answers';
+import { toggleItem } from '../../checklists';
+import { removePrompt } from '../../prompts';
+import { phone, phoneOfTheFixture } from './phone';
+
+describe('the snapshot', () => {
+  test('is the fixture, for the journal that the fixture describes', async () => {
+    expect(await (await phoneOfTheFixture()).exchange()).toEqual(
+      contract('fixtures/widget-snapshot')
+    );
+  });
+
+  test('W1: at 23:50 it holds a counter and a goal of 0 for the days to come', async () => {
+    const { days, otherDays } = await (await phoneOfTheFixture()).exchange();
+    expect(days['2026-06-01']).toMatchObject({ count: 6, goalValue: 1.5 });
+    for (const day of [days['2026-06-02'], otherDays]) {
+      expect(day).toMatchObject({ count: 0, goalValue: 0, todo: 'Oil the gate' });
+    }
+  });
+
+  test('follows "Day ends at"', async () => {
+    const { exchange } = await phone('2026-06-02T02:00');
+    const { days, dayEndsAt } = await exchange({ dayEndsAt: 3 });
+    expect(dayEndsAt).toBe(3);
+    expect(Object.keys(days)).toEqual(['2026-05-31', '2026-06-01', '2026-06-02']);
+  });
+
+  test("holds none of the user's words while the app lock is on", async () => {
+    const snapshot = await (await phoneOfTheFixture()).exchange({ appLock: true });
+    expect(JSON.stringify(snapshot)).not.toMatch(/gate|tea|Reading|Water|"l"/);
+    expect(snapshot).toMatchObject({ hidesText: true, days: { '2026-06-01': { count: 6 } } });
+  });
+
+  test('skips ticked to-dos, and has a standing item again each day', async () => {
+    const { journal, todos, write, exchange } = await phone();
+    await write('2026-06-01', 'Done already');
+    await write('2026-06-01', 'Still open');
+    await toggleItem(journal, (await storedDay(journal, todos, '2026-06-01')).items[0]);
+    expect((await exchange()).otherDays.todo).toBe('Still open');
+
+    await journal.write((tx) => tx.save({ prompts: [{ ...todos, options: ['Vitamins'] }] }));
+    expect((await exchange()).days['2026-06-02'].todo).toBe('Vitamins');
+  });
+
+  test('shows the chosen goal with its value from Health, which makes no streak', async () => {
+    const { journal, add, exchange } = await phone();
+    const prompt = await add('number', 'Steps', { goal: 8000, healthSource: 'steps' });
+    const entry = { ...userEntry({ prompt, date: '2026-06-01' }, 5200), source: 'health' };
+    await journal.write((tx) => tx.save({ entries: [entry] }));
+
+    const { goal, days } = await exchange({ widgetGoalPromptId: prompt.id });
+    expect(goal).toEqual({ label: 'Steps', unit: null, target: 8000 });
+    expect(days['2026-06-01']).toMatchObject({ goalValue: 5200, daysInARow: 0 });
+  });
+
+  test('leaves a widget empty once its question is removed', async () => {
+    const { journal, tea, water, reading, exchange } = await phone();
+    for (const { id } of [tea, water, reading]) await removePrompt(journal, id, '2026-06-01');
+    const snapshot = await exchange({ widgetGoalPromptId: water.id });
+    expect(snapshot).toMatchObject({ goal: null, counter: null, stopwatch: null, run: null });
+  });
+});
