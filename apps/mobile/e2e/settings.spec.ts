@@ -53,6 +53,7 @@ test('Settings and the privacy page read well in every look', async ({ app }) =>
   await button(app, 'Journal health').click();
   const figures = app.page.getByRole('list', { name: 'Journal health' });
   await expect(figures).toContainText(/Entries1,\d{3}Prompts20Photos0Storage used[\d.]+ [kM]B/);
+  await expect(figures).toBeInViewport({ ratio: 1 });
   await expectNothingClipped(app.page);
   await app.inEveryLook(async () => {
     await expectAccessible(app.page);

@@ -1,6 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZE, SPACE, themedStyles } from '@/theme';
@@ -33,6 +33,7 @@ type Props = {
   fixed?: boolean;
   /** Makes room for two columns. */
   wide?: boolean;
+  scroller?: Ref<ScrollView>;
   children: ReactNode;
 };
 
@@ -43,6 +44,7 @@ export function Screen({
   footer,
   fixed,
   wide,
+  scroller,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -70,7 +72,11 @@ export function Screen({
       {fixed ? (
         <View style={[column, styles.fixed]}>{children}</View>
       ) : (
-        <TypingScrollView underFooter={Boolean(footer)} contentContainerStyle={[column, foot]}>
+        <TypingScrollView
+          ref={scroller}
+          underFooter={Boolean(footer)}
+          contentContainerStyle={[column, foot]}
+        >
           {children}
         </TypingScrollView>
       )}

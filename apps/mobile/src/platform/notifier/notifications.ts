@@ -1,8 +1,12 @@
 import { t } from 'i18next';
 import notifee, { AlarmType, AuthorizationStatus, TriggerType } from 'react-native-notify-kit';
 
+import { errand } from '../errands';
+
 export async function request(): Promise<void> {
-  await notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false });
+  await errand(
+    notifee.requestPermission({ alert: true, sound: true, badge: false, carPlay: false })
+  );
 }
 
 export async function schedule(id: string, time: number, text: string): Promise<void> {

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
@@ -9,9 +9,21 @@ import { SPACE } from '@/theme';
 
 import { JournalFigures } from './JournalFigures';
 
-export function JournalHealth(): ReactElement {
+export function JournalHealth({
+  scroller,
+}: {
+  scroller: RefObject<ScrollView | null>;
+}): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
+
+  // It is the last thing on the screen, so it would unfold out of sight.
+  useEffect(() => {
+    if (!open) return;
+    const frame = requestAnimationFrame(() => scroller.current?.scrollToEnd());
+    return () => cancelAnimationFrame(frame);
+  }, [open, scroller]);
+
   return (
     <Card rows style={styles.card}>
       <Row

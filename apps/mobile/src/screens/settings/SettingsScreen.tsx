@@ -1,21 +1,23 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Screen } from '@/components/Screen';
 
 import { AboutSection } from './AboutSection';
-import { JournalHealth } from './JournalHealth';
 import { HealthSection } from './HealthSection';
+import { JournalHealth } from './JournalHealth';
 import { JournalSection } from './JournalSection';
-import { RemindersSection } from './RemindersSection';
 import { PrivacySection } from './PrivacySection';
-import { WidgetsSection } from './WidgetsSection';
+import { RemindersSection } from './RemindersSection';
 import { SyncSection } from './SyncSection';
+import { WidgetsSection } from './WidgetsSection';
 
 export function SettingsScreen(): ReactElement {
   const { t } = useTranslation();
+  const scroller = useRef<ScrollView>(null);
   return (
-    <Screen title={t('tabs.Settings')}>
+    <Screen title={t('tabs.Settings')} scroller={scroller}>
       <SyncSection />
       <JournalSection />
       <RemindersSection />
@@ -23,7 +25,7 @@ export function SettingsScreen(): ReactElement {
       <WidgetsSection />
       <PrivacySection />
       <AboutSection />
-      <JournalHealth />
+      <JournalHealth scroller={scroller} />
     </Screen>
   );
 }

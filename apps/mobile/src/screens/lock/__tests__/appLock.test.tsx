@@ -168,6 +168,17 @@ test('what was being typed is saved, and still there after unlocking', async () 
   expect(field('Gratitude')).toHaveDisplayValue('Rain on the ro');
 });
 
+test('an editor keeps its unsaved changes', async () => {
+  const { ports } = await openWithLock();
+  await press('button', /Gratitude/);
+  await press('button', 'Edit question');
+  await fireEvent.changeText(field('Label'), 'Small mercies');
+  await move(ports, 'left', 'here');
+  expectLocked();
+  await unlock(ports);
+  expect(field('Label')).toHaveDisplayValue('Small mercies');
+});
+
 test('an open sheet is taken down by the lock, and comes back after it', async () => {
   const { ports } = await openWithLock();
   await press('tab', 'Settings');
