@@ -1,5 +1,3 @@
-import { dayNumber, type LocalDate } from './days';
-
 /**
  * Consecutive due days done, counted back from today. Today breaks nothing until it has passed.
  * Days are day numbers. `doneDays` is sorted, latest first.
@@ -18,13 +16,4 @@ export function streakOnDay(
     unchecked = day - 1;
   }
   return streak;
-}
-
-/** The same for dates. */
-export function streakOn(
-  today: LocalDate,
-  doneDates: readonly LocalDate[],
-  isDueOn: (day: number) => boolean = () => true
-): number {
-  return streakOnDay(dayNumber(today), doneDates.map(dayNumber), isDueOn);
 }

@@ -3,8 +3,8 @@ import { readAppliedIds } from '@/db/repositories/appliedActions';
 import { readItemsToCarry } from '@/db/repositories/checklistItems';
 import { readDay } from '@/db/repositories/days';
 import { readPrompts } from '@/db/repositories/prompts';
-import { readJournaledDates } from '@/db/repositories/streaks';
-import { addDays, type LocalDate } from '@/domain/days';
+import { readWrittenDays } from '@/db/repositories/writtenDays';
+import { addDays, ALL_TIME, type LocalDate } from '@/domain/days';
 import {
   snapshotOf,
   type Snapshot,
@@ -32,7 +32,7 @@ export function readSnapshot(
     }
     const sources = {
       prompts: await readPrompts(sql),
-      journaledDates: await readJournaledDates(sql),
+      writtenDays: await readWrittenDays(sql, ALL_TIME),
       appliedIds: await readAppliedIds(sql),
       days: await Promise.all(LISTED_DAYS.map(day)),
       laterDay: await day(Math.max(...LISTED_DAYS) + 1),

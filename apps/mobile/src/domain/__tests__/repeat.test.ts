@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { anyDate, AWKWARD_ZONES } from '@/test-utils/properties';
 import { setTimeZone } from '@/test-utils/timeZone';
 
-import { addDays } from '../days';
+import { addDays, dayNumber } from '../days';
 import { dailyFrom, dueTest, isDue, nextDueDates } from '../repeat';
-import { streakOn } from '../streaks';
+import { streakOnDay } from '../streaks';
 
 const task = (repeat, history = {}) => ({
   repeat: { ...dailyFrom('2026-06-01'), ...repeat },
@@ -14,7 +14,7 @@ const task = (repeat, history = {}) => ({
   ...history,
 });
 const streak = (schedule, done, today) =>
-  streakOn(today, [...done].sort().reverse(), dueTest(schedule));
+  streakOnDay(dayNumber(today), [...done].sort().reverse().map(dayNumber), dueTest(schedule));
 
 const anyRule = fc.record({
   kind: fc.constantFrom('daily', 'weekdays', 'everyN'),

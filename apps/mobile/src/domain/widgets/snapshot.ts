@@ -1,11 +1,11 @@
 import { shownValue } from '../answers';
 import { listOn } from '../checklists';
 import { NOTHING_STORED, type DayRecords } from '../dayRecords';
-import type { LocalDate } from '../days';
+import { dayNumber, type LocalDate } from '../days';
 import { activePrompts } from '../prompts';
 import type { ChecklistItem, Prompt, PromptType } from '../records';
 import type { Settings } from '../settings';
-import { streakOn } from '../streaks';
+import { streakOnDay } from '../streaks';
 
 export type WidgetSettings = Pick<Settings, 'appLock' | 'dayEndsAt' | 'widgetGoalPromptId'>;
 
@@ -41,8 +41,8 @@ export type SourceDay = { date: LocalDate; records: DayRecords; carried: Checkli
 
 type Sources = {
   prompts: Prompt[];
-  /** Latest first. */
-  journaledDates: LocalDate[];
+  /** As day numbers, latest first. */
+  writtenDays: number[];
   appliedIds: string[];
   days: SourceDay[];
   /** A day after those, which stands for every day that is not listed. */
@@ -75,12 +75,16 @@ function firstOpenTodo(prompts: Prompt[], { date, records, carried }: SourceDay)
   return items.find(({ done }) => !done)?.text ?? null;
 }
 
+function daysInARow(day: number, writtenDays: number[]): number {
+  return writtenDays.includes(day) ? streakOnDay(day, writtenDays, () => true) : 0;
+}
+
 function numberOn({ records }: SourceDay, prompt: Prompt | null): number {
   return Number((prompt && shownValue(prompt, records[prompt.id]?.entries ?? [])) ?? 0);
 }
 
 export function snapshotOf(sources: Sources, settings: WidgetSettings): Snapshot {
-  const { prompts, journaledDates, appliedIds, days, laterDay } = sources;
+  const { prompts, writtenDays, appliedIds, days, laterDay } = sources;
   const { appLock: hidesText, dayEndsAt } = settings;
   const goal = goalPrompt(prompts, settings.widgetGoalPromptId);
   const [counter = null] = ofType(prompts, 'counter');
@@ -91,7 +95,7 @@ export function snapshotOf(sources: Sources, settings: WidgetSettings): Snapshot
   const subject = (prompt: Prompt | null): Subject | null =>
     prompt && { promptId: prompt.id, label: shown(prompt.label) };
   const figures = (day: SourceDay): DayFigures => ({
-    daysInARow: journaledDates.includes(day.date) ? streakOn(day.date, journaledDates) : 0,
+    daysInARow: daysInARow(dayNumber(day.date), writtenDays),
     goalValue: numberOn(day, goal),
     todo: shown(firstOpenTodo(prompts, day)),
     count: numberOn(day, counter),

@@ -1,1 +1,0 @@
-export { readWrittenDates as readJournaledDates } from './writtenDays';
