@@ -1,14 +1,8 @@
-// Inlined into the built page, which supplies `build`: its id, all its files, and the entry scripts.
-/* global build */
+// Inlined into the built page. `build` comes from scripts/lib/finishPage.mjs.
+/* global build, runApp */
 
 const STORED_BUILD = 'storedBuild';
 const { serviceWorker } = navigator;
-
-function runApp() {
-  for (const src of build.scripts) {
-    document.head.append(Object.assign(document.createElement('script'), { src, async: false }));
-  }
-}
 
 async function storeFiles() {
   const cache = await caches.open(build.id);

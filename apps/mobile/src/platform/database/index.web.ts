@@ -18,10 +18,15 @@ function takeJournalLock(onWaiting: () => void): Promise<void> {
   });
 }
 
+declare global {
+  /** The built page starts SQLite's worker early, and that takes the lock if it is free. */
+  var workerHoldsJournal: Promise<boolean> | undefined;
+}
+
 let lock: Promise<void> | undefined;
 
 export const openDatabase: OpenDatabase = async (onWaiting) => {
-  await (lock ??= takeJournalLock(onWaiting));
+  if (!(await globalThis.workerHoldsJournal)) await (lock ??= takeJournalLock(onWaiting));
   // Asks the browser not to evict the journal when space runs low.
   void navigator.storage.persist();
   return connect(JOURNAL_FILE, null);

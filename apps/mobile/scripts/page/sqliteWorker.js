@@ -1,0 +1,28 @@
+// Appended to expo-sqlite's worker, which would do nothing until the app's first message.
+// This has SQLite loaded and warm by then.
+
+// WebAssembly is compiled as it first runs, so this runs what a start will, in memory.
+const WARM_UP = `
+  CREATE TABLE t (a TEXT PRIMARY KEY, b);
+  CREATE INDEX i ON t (b) WHERE b IS NOT NULL;
+  INSERT INTO t VALUES ('1', 2);
+  SELECT json_group_array(json_object('a', json(a))) FROM (SELECT * FROM t WHERE b = 2 ORDER BY a)`;
+
+const handleMessage = self.onmessage;
+// The app numbers its messages and databases from 0, and ignores answers to any other.
+const ask = (type, data) =>
+  handleMessage({ data: { type, id: -1, data: { nativeDatabaseId: -1, ...data } } });
+
+// Loading SQLite takes hold of the journal's files, which only the owner of this lock may do.
+const warm = new Promise((resolve) => {
+  navigator.locks.request('journal.db', { ifAvailable: true }, async (lock) => {
+    self.postMessage({ holdsLock: lock !== null });
+    if (!lock) return resolve();
+    await ask('open', { databasePath: ':memory:', options: {} });
+    await ask('exec', { source: WARM_UP });
+    resolve();
+    await new Promise(() => {});
+  });
+});
+
+self.onmessage = (event) => warm.then(() => handleMessage(event));
