@@ -1,5 +1,6 @@
 import { requireNativeModule } from 'expo';
 
+import { errand } from '../../errands';
 import { CloudError } from '../cloudError';
 import { throwCloudError } from '../nativeFailures';
 import type { CloudFolder } from '../types';
@@ -31,5 +32,5 @@ export function signedInDrive(): CloudFolder {
 
 /** Lets the user choose an account, and gives its opaque id. Null when they cancel. */
 export async function chooseDriveAccount(): Promise<string | null> {
-  return (await authorization().ask()) === null ? null : signedInDrive().connect();
+  return (await errand(authorization().ask())) === null ? null : signedInDrive().connect();
 }
