@@ -24,7 +24,7 @@ const TOUR: Record<string, (app: App) => Promise<void>> = {
     await button(app, 'Add prompt').click();
   },
   async PromptEditor(app) {
-    await button(app, 'Photo').click();
+    await app.page.getByRole('dialog').getByRole('button', { name: /^Photo/ }).click();
     await app.field('Label').fill(`The ${MARK} tree`);
     await button(app, 'Save').click();
   },

@@ -39,7 +39,8 @@ const ASKED: Topic[] = IN_BROWSER
 function Topics({ topics }: { topics: Topic[] }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card style={styles.topics}>
+    // Focusable, because a keyboard has nothing else here by which to scroll the page.
+    <Card tabIndex={0} style={styles.topics}>
       {topics.map((topic) => (
         <View key={topic} style={styles.topic}>
           <Icon name={ICONS[topic]} tone="accent" />
