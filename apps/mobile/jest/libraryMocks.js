@@ -1,5 +1,9 @@
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
-jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The sortable list needs the real Reanimated, which asks a scroll view for its native node.
+jest.mock('react-native-reanimated', () => {
+  require('react-native').ScrollView.prototype.getScrollableNode = () => 1;
+  return jest.requireActual('react-native-reanimated');
+});
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest')
 );

@@ -1,7 +1,7 @@
 import { givenAnswer, promptNamed } from '@/test-utils/journal';
 
 import { expect, test } from '../support';
-import { button } from '../support/editor';
+import { button, row } from '../support/editor';
 
 test('Acceptance check 3: a removed prompt keeps its three answers', async ({ app }) => {
   const answers = { '2026-05-31': 20, '2026-06-01': 0, '2026-06-02': 45 };
@@ -16,10 +16,10 @@ test('Acceptance check 3: a removed prompt keeps its three answers', async ({ ap
   );
 
   await button(app, 'Edit my questions').click();
-  await button(app, 'Movement').click();
+  await row(app, 'Movement').click();
   await button(app, 'Delete').click();
-  await expect(button(app, 'Mood')).toBeVisible();
-  await expect(button(app, 'Movement')).toBeHidden();
+  await expect(row(app, 'Mood')).toBeVisible();
+  await expect(row(app, 'Movement')).toBeHidden();
 
   await button(app, 'Removed fields').click();
   await expect(app.card('Movement')).toContainText('Night · 3 answers');

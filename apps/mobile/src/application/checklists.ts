@@ -4,6 +4,7 @@ import { readDay, readPromptDay } from '@/db/repositories/days';
 import { eraseOverlongVersions } from '@/db/repositories/earlierVersions';
 import { carriedTo, newItem, orderAfter } from '@/domain/checklists';
 import type { LocalDate } from '@/domain/days';
+import { moved } from '@/domain/lists';
 import { lengthProblem, TEXT_LIMITS } from '@/domain/problems';
 import type { ChecklistItem } from '@/domain/records';
 
@@ -53,9 +54,10 @@ export function moveItem(journal: Journal, item: ChecklistItem, places: number):
     const list = items.filter(({ standing }) => !standing);
     const from = list.findIndex(({ id }) => id === item.id);
     if (from < 0) return;
-    list.splice(Math.max(0, from + places), 0, ...list.splice(from, 1));
-    const moved = list.flatMap((row, order) => (row.order === order ? [] : [{ ...row, order }]));
-    await tx.save({ checklistItems: moved });
+    const checklistItems = moved(list, from, places).flatMap((row, order) =>
+      row.order === order ? [] : [{ ...row, order }]
+    );
+    await tx.save({ checklistItems });
   });
 }
 

@@ -1,6 +1,6 @@
 import { fits } from './answers';
 import type { LocalDate } from './days';
-import { blankDefinition, definitionProblems } from './prompts';
+import { definitionProblems } from './prompts';
 import type { Entry, Prompt, PromptDefinition, RepeatRule } from './records';
 
 /** Each option's old text, with its new one. */
@@ -10,12 +10,6 @@ export type Renames = ReadonlyMap<string, string>;
 export type DayAnswer = Pick<Entry, 'date' | 'type' | 'value'>;
 
 export type RetypingCount = { editable: number; readOnly: number };
-
-function definitionOf(prompt: PromptDefinition): PromptDefinition {
-  const blank = blankDefinition(prompt.session, prompt.type);
-  const own = Object.entries(prompt).filter(([name]) => name in blank);
-  return { ...blank, ...Object.fromEntries(own) };
-}
 
 function isValid(definition: PromptDefinition): boolean {
   return !Object.values(definitionProblems(definition)).some(Boolean);
@@ -35,7 +29,7 @@ export function changedFields(
 
 /**
  * Applies only what the user changed, so that what a sync brought meanwhile stays. Where the two
- * cannot stand together, like a minimum above the new maximum, what the user saw wins.
+ * cannot stand together, like a minimum above the new maximum, the settings on screen win.
  */
 export function withChanges(
   stored: Prompt,
@@ -43,7 +37,9 @@ export function withChanges(
   after: PromptDefinition
 ): Prompt {
   const merged = { ...stored, ...changedFields(before, after) };
-  return isValid(merged) ? merged : { ...stored, ...definitionOf(after) };
+  if (isValid(merged)) return merged;
+  const { type, options, sliderMin, sliderMax, sliderStep, repeat } = after;
+  return { ...merged, type, options, sliderMin, sliderMax, sliderStep, repeat };
 }
 
 function dueDaysOf({ kind, weekdays, everyN, startDate }: RepeatRule): string {

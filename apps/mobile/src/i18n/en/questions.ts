@@ -6,7 +6,8 @@ export const questions = {
   position: '{{position}} of {{total}}',
   moveTo: 'Move to {{session}}',
   summary: '{{first}} · {{second}}',
-  removed: '{{label}} removed. Its answers are kept.',
+  removed: '{{label}} removed, with its answers kept',
+  groups: { write: 'Remember', tick: 'Get done', measure: 'Measure', pick: 'Pick' },
   purposes: {
     paragraph: 'Write as much as you like',
     line: 'A few words, like a highlight',
@@ -40,7 +41,6 @@ export const editor = {
   gone: 'This question is no longer in the journal',
   save: 'Save',
   delete: 'Delete',
-  deleteHint: 'Its answers are kept under Removed fields.',
   needsFixing: 'One of the settings above needs fixing first.',
   notSaved: 'Not saved: {{cause}}',
   labelPlaceholder: 'What do you want to be asked?',
@@ -53,7 +53,7 @@ export const editor = {
     sliderStep: 'Step',
     unit: 'Unit',
     goal: 'Daily goal',
-    everyN: 'Days between',
+    everyN: 'Number of days',
     repeat: 'Repeat',
   },
   lists: {

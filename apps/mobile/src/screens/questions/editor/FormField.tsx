@@ -73,7 +73,7 @@ export function ShortFields({
 const styles = StyleSheet.create({
   titled: { gap: SPACE.sm },
   fields: { alignItems: 'flex-end' },
-  short: { flexGrow: 1, minWidth: SIZE.touch * 1.5, maxWidth: '100%' },
+  short: { flexGrow: 1, minWidth: SIZE.touch + SPACE.xxl + SPACE.sm, maxWidth: '100%' },
   // Takes the width that is left, and asks for none itself.
   input: { width: 0, minWidth: '100%' },
 });

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -16,7 +16,11 @@ import { Hint, Titled } from './FormField';
 import type { FormState } from './usePromptForm';
 
 /** A prompt of its own for as long as it is mounted, so it starts unanswered. */
-function TrialCard({ definition }: { definition: PromptDefinition }): ReactElement {
+const TrialCard = memo(function TrialCard({
+  definition,
+}: {
+  definition: PromptDefinition;
+}): ReactElement {
   const { t } = useTranslation();
   const { journal, page } = useServices();
   const date = useStore(page, (loaded) => loaded.date);
@@ -26,30 +30,33 @@ function TrialCard({ definition }: { definition: PromptDefinition }): ReactEleme
     [id, definition, t]
   );
   return <PromptCard prompt={prompt} date={date} />;
-}
+});
 
 /** The real card, on a journal that is thrown away. */
 export function Preview({ state }: { state: FormState }): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const scratch = useLoaded(useCallback(() => scratchJournalFor(services), [services]));
-  const { label: _label, session: _session, ...settings } = state.after;
+  const finished = state.faulty.every((name) => name === 'label');
+  // A card of many options must not hold up a keystroke.
+  const definition = useDeferredValue(finished ? state.after : null);
 
   function content(): ReactElement | undefined {
     if (scratch.failure !== null) {
       return <LoadFailure cause={scratch.failure} onRetry={scratch.retry} />;
     }
-    if (state.faulty.some((name) => name !== 'label')) {
+    if (!definition) {
       return (
         <Card>
           <Text tone="muted">{t('editor.preview.unfinished')}</Text>
         </Card>
       );
     }
+    const { label: _label, session: _session, ...settings } = definition;
     return (
       scratch.data && (
         <ServicesContext value={scratch.data}>
-          <TrialCard key={JSON.stringify(settings)} definition={state.after} />
+          <TrialCard key={JSON.stringify(settings)} definition={definition} />
           <Hint text={t('editor.preview.hint')} />
         </ServicesContext>
       )

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
 import { Message } from '@/components/Message';
-import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SessionSwitch } from '@/components/SessionSwitch';
 import { TextField } from '@/components/TextField';
@@ -87,15 +85,13 @@ export function PromptEditor({ stored, definition, onBack }: Props): ReactElemen
     <>
       <Preview state={state} />
       {stored && (
-        <Card rows>
-          <Row
-            danger
-            icon="trash-can-outline"
-            label={t('editor.delete')}
-            detail={t('editor.deleteHint')}
-            onPress={() => saving.remove(stored)}
-          />
-        </Card>
+        <Button
+          look="danger"
+          icon="trash-can-outline"
+          label={t('editor.delete')}
+          onPress={() => saving.remove(stored)}
+          style={styles.delete}
+        />
       )}
     </>
   );
@@ -113,4 +109,4 @@ export function PromptEditor({ stored, definition, onBack }: Props): ReactElemen
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACE.sm } });
+const styles = StyleSheet.create({ footer: { gap: SPACE.sm }, delete: { alignSelf: 'center' } });

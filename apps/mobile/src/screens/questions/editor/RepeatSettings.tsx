@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { Chip, WrappingRow } from '@/components/Chip';
@@ -12,6 +13,7 @@ import { changedFields } from '@/domain/promptEdits';
 import type { RepeatRule } from '@/domain/records';
 import { nextDueDates } from '@/domain/repeat';
 import { useServices, useToday } from '@/state/context';
+import { SPACE } from '@/theme';
 
 import { Hint, ShortFields, Titled } from './FormField';
 import type { FormState } from './usePromptForm';
@@ -47,7 +49,7 @@ export function RepeatSettings({ state, isNew }: Props): ReactElement {
   const dueDates = rule && nextDueDates(rule, today, DUE_DATES_SHOWN);
   const title = t('editor.names.repeat');
   return (
-    <Titled title={title}>
+    <Titled title={title} style={styles.settings}>
       <Segmented
         label={title}
         segments={KINDS.map((value) => ({ value, label: t(`editor.repeat.${value}`) }))}
@@ -64,6 +66,7 @@ export function RepeatSettings({ state, isNew }: Props): ReactElement {
               spokenLabel={format.weekday(day, 'weekday')}
               checked={weekdays.includes(day)}
               onPress={() => toggle(day)}
+              style={styles.day}
             />
           ))}
         </WrappingRow>
@@ -104,3 +107,9 @@ export function RepeatSettings({ state, isNew }: Props): ReactElement {
     </Titled>
   );
 }
+
+const styles = StyleSheet.create({
+  settings: { gap: SPACE.md },
+  // Four to a row, in even columns.
+  day: { minWidth: '22.5%', paddingHorizontal: SPACE.sm },
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Sortable from 'react-native-sortables';
 
 import { Icon } from '@/components/Icon';
@@ -9,6 +9,11 @@ import { SIZE } from '@/theme';
 type Props = { label: string; index: number; total: number; onMove: (places: number) => void };
 
 const PLACES: Record<string, number> = { ArrowUp: -1, increment: -1, ArrowDown: 1, decrement: 1 };
+
+// A browser would otherwise take a quick drag for scrolling.
+const NEVER_SCROLLS = Platform.select({
+  web: { touchAction: 'none', cursor: 'grab' } as object as ViewStyle,
+});
 
 /** A finger drags it. To a keyboard and a screen reader it is an upright slider. */
 export function DragHandle({ label, index, total, onMove }: Props): ReactElement {
@@ -40,7 +45,7 @@ export function DragHandle({ label, index, total, onMove }: Props): ReactElement
         aria-valuetext={t('questions.position', { position: index + 1, total })}
         accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
         onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-        style={styles.grip}
+        style={[styles.grip, NEVER_SCROLLS]}
       >
         <Icon name="drag" tone="muted" />
       </View>

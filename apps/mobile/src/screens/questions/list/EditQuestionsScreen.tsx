@@ -8,9 +8,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
 import type { StackScreenProps } from '@/screens/routes';
-import { usePrompts } from '@/state/context';
 import { SPACE } from '@/theme';
 
 import { Columns, FOOTER_WIDTH, useTwoColumns } from '../Columns';
@@ -23,7 +21,6 @@ export function EditQuestionsScreen({
 }: StackScreenProps<'EditQuestions'>): ReactElement {
   const { t } = useTranslation();
   const scrollView = useAnimatedRef<Animated.ScrollView>();
-  const removed = usePrompts().filter((prompt) => prompt.removed).length;
   const [adding, setAdding] = useState(false);
   return (
     <Screen
@@ -52,9 +49,7 @@ export function EditQuestionsScreen({
               icon="restore"
               label={t('removedFields.title')}
               onPress={() => navigation.navigate('RemovedFields')}
-            >
-              {removed > 0 && <Text tone="muted">{removed}</Text>}
-            </Row>
+            />
           </Card>
         </Animated.ScrollView>
       </GestureHandlerRootView>

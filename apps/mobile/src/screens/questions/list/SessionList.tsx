@@ -13,7 +13,7 @@ import type { Session } from '@/domain/days';
 import { activePrompts } from '@/domain/prompts';
 import type { Prompt } from '@/domain/records';
 import { usePrompts, useServices } from '@/state/context';
-import { SPACE } from '@/theme';
+import { SIZE, SPACE } from '@/theme';
 
 import { PromptRow } from './PromptRow';
 
@@ -65,6 +65,7 @@ export function SessionList({ session, scrollView }: Props): ReactElement {
         scrollableRef={scrollView}
         overDrag="vertical"
         dragActivationDelay={0}
+        dragActivationFailOffset={SIZE.row}
         enableActiveItemSnap={false}
         activeItemScale={LIFTED_SCALE}
         inactiveItemOpacity={1}
