@@ -10,11 +10,13 @@ import { SchemeContext, useColors } from '@/theme';
 import { Tabs } from './Tabs';
 
 const EditQuestions = deferred(
-  async () => (await import('@/screens/questions')).EditQuestionsScreen
+  async () => (await import('@/screens/questions/questionScreens')).EditQuestionsScreen
 );
-const PromptEditor = deferred(async () => (await import('@/screens/questions')).PromptEditorScreen);
+const PromptEditor = deferred(
+  async () => (await import('@/screens/questions/questionScreens')).PromptEditorScreen
+);
 const RemovedFields = deferred(
-  async () => (await import('@/screens/questions')).RemovedFieldsScreen
+  async () => (await import('@/screens/questions/questionScreens')).RemovedFieldsScreen
 );
 
 const Stack = createNativeStackNavigator<StackRoutes>();
