@@ -4,6 +4,7 @@ import {
   eraseVersionsKeptBefore,
   readEarlierVersions,
 } from '@/db/repositories/earlierVersions';
+import { eraseRestoresBefore } from '@/db/repositories/restores';
 import { KEPT_FOR_MS, type EarlierVersion } from '@/domain/earlierVersions';
 import { photoFileName } from '@/domain/promptTypes/photo';
 import type { PhotoFiles } from '@/platform/photoFiles/types';
@@ -36,9 +37,12 @@ export async function eraseVersion(
   }
 }
 
-/** Also removes the files of expired photos, and those that a kill left without a record. */
+/** Also ends the undo of old restores, and removes photo files that nothing needs any more. */
 export async function expireEarlierVersions(journal: Journal, files: PhotoFiles): Promise<void> {
   const names = (await files.list()).map(({ name }) => name);
-  await journal.write((tx) => eraseVersionsKeptBefore(tx, tx.now - KEPT_FOR_MS));
+  await journal.write(async (tx) => {
+    await eraseVersionsKeptBefore(tx, tx.now - KEPT_FOR_MS);
+    await eraseRestoresBefore(tx, tx.now - KEPT_FOR_MS);
+  });
   await removeUnusedPhotos(journal, files, names);
 }

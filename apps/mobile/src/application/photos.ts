@@ -87,12 +87,23 @@ export async function bringBackPhoto(journal: Journal, slot: Slot, photoId: stri
   await answerWithPhoto(journal, slot, photo);
 }
 
-/** Deletes those of the named files that no answer or earlier version needs. */
-export async function removeUnusedPhotos(
+const photoTurns = new WeakMap<Journal, Promise<unknown>>();
+
+/** Removing files and restoring them take turns, as a restore writes files ahead of their records. */
+export function inPhotoTurn(journal: Journal, work: () => Promise<void>): Promise<void> {
+  const turn = (photoTurns.get(journal) ?? Promise.resolve()).then(work, work);
+  photoTurns.set(journal, turn);
+  return turn;
+}
+
+/** Deletes those of the named files that no answer, earlier version or undo needs. */
+export function removeUnusedPhotos(
   journal: Journal,
   files: PhotoFiles,
   names: readonly string[]
 ): Promise<void> {
-  const inUse = new Set((await journal.read(readPhotoIdsInUse)).map(photoFileName));
-  for (const name of names) if (!inUse.has(name)) await files.remove(name);
+  return inPhotoTurn(journal, async () => {
+    const inUse = new Set((await journal.read(readPhotoIdsInUse)).map(photoFileName));
+    for (const name of names) if (!inUse.has(name)) await files.remove(name);
+  });
 }

@@ -137,6 +137,21 @@ const firstSchema: Migration = {
       keptAt INTEGER NOT NULL
     );
     CREATE INDEX ${schema}.earlier_by_answer ON earlier_versions (promptId, date);
+
+    -- What undoing a restore needs.
+    CREATE TABLE ${schema}.restores (
+      id INTEGER PRIMARY KEY,
+      restoredAt INTEGER NOT NULL,
+      photoIds TEXT NOT NULL
+    );
+    CREATE TABLE ${schema}.restore_changes (
+      restoreId INTEGER NOT NULL,
+      kind TEXT NOT NULL,
+      changes TEXT NOT NULL
+    );
+    CREATE TRIGGER ${schema}.restore_erased AFTER DELETE ON restores BEGIN
+      DELETE FROM restore_changes WHERE restoreId = OLD.id;
+    END;
   `,
 };
 

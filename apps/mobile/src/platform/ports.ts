@@ -6,6 +6,7 @@ import { systemClock } from './clock';
 import { openDatabase } from './database';
 import { deviceLock } from './deviceLock';
 import { openScratchDatabase } from './database/connect';
+import { fileExchange } from './fileExchange';
 import { watchForeground } from './foreground';
 import { tapFeedback } from './haptics';
 import { health } from './health';
@@ -25,6 +26,7 @@ import { cloud } from './sync';
 export const devicePorts = {
   clock: systemClock,
   deviceLock,
+  fileExchange,
   health,
   cloud,
   lastWords,

@@ -4,6 +4,7 @@ import type { Locale } from '@/domain/locale';
 import type { Settings } from '@/domain/settings';
 import { fakeClock } from '@/platform/clock.fake';
 import { fakeDeviceLock } from '@/platform/deviceLock/deviceLock.fake';
+import { fakeFileExchange } from '@/platform/fileExchange/fileExchange.fake';
 import { fakeHealth } from '@/platform/health/health.fake';
 import { fakeNotifier } from '@/platform/notifier/notifier.fake';
 import { fakePhotoFiles } from '@/platform/photoFiles/photoFiles.fake';
@@ -40,6 +41,7 @@ export function fakePorts(settings: Partial<Settings> = {}) {
   const ports = {
     clock: fakeClock(),
     deviceLock: fakeDeviceLock(),
+    fileExchange: fakeFileExchange(),
     health: fakeHealth(),
     cloud: fakeCloud(),
     lastWords: { hold: (text: string | null) => void (held = text), held: () => held },

@@ -14,6 +14,7 @@ export function readPhotoIdsInUse(sql: Sql): Promise<string[]> {
     sql,
     `SELECT json_group_array(id) FROM (
        SELECT value ->> '$' AS id FROM entries WHERE type = 'photo' AND NOT deleted
-       UNION SELECT content FROM earlier_versions WHERE kind = 'photo')`
+       UNION SELECT content FROM earlier_versions WHERE kind = 'photo'
+       UNION SELECT value FROM restores, json_each(photoIds))`
   );
 }

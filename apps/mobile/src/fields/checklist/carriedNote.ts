@@ -6,7 +6,7 @@ import type { Formats } from '@/i18n/formats';
 
 /** "Carried from Monday", or with the date once a weekday would be ambiguous. */
 export function carriedNote(
-  { carriedFrom, date }: ChecklistItem,
+  { carriedFrom, date }: Pick<ChecklistItem, 'carriedFrom' | 'date'>,
   format: Formats
 ): string | undefined {
   if (carriedFrom === null) return undefined;

@@ -1,4 +1,5 @@
 import * as common from './common';
+import * as exporting from './exporting';
 import * as health from './health';
 import * as history from './history';
 import * as launch from './launch';
@@ -12,6 +13,7 @@ import * as widgets from './widgets';
 
 export const en = {
   ...common,
+  ...exporting,
   ...health,
   ...history,
   ...launch,

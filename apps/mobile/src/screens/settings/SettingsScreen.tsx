@@ -5,6 +5,7 @@ import type { ScrollView } from 'react-native';
 import { Screen } from '@/components/Screen';
 
 import { AboutSection } from './AboutSection';
+import { ExportSection } from './export/ExportSection';
 import { HealthSection } from './HealthSection';
 import { JournalHealth } from './JournalHealth';
 import { JournalSection } from './JournalSection';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
       <RemindersSection />
       <HealthSection />
       <WidgetsSection />
+      <ExportSection />
       <PrivacySection />
       <AboutSection />
       <JournalHealth scroller={scroller} />

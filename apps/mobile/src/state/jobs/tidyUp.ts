@@ -3,9 +3,19 @@ import { recoverPhoto } from '@/application/photos';
 
 import type { Services } from '../services';
 
+async function tidy({ journal, ports }: Services): Promise<void> {
+  // Listed first, so that nothing made in this launch is among them, and deleted last, since a
+  // photo that Android was taking when it ended the app may be.
+  const deleteLeftovers = await ports.fileExchange.findLeftovers();
+  try {
+    await expireEarlierVersions(journal, ports.photoFiles);
+    await recoverPhoto(journal, ports);
+  } finally {
+    deleteLeftovers();
+  }
+}
+
 /** At launch only, when no photo can be between its file and its record. */
-export function tidyUp({ journal, ports, notices }: Services): Promise<void> {
-  return expireEarlierVersions(journal, ports.photoFiles)
-    .then(() => recoverPhoto(journal, ports))
-    .catch(notices.fail);
+export function tidyUp(services: Services): Promise<void> {
+  return tidy(services).catch(services.notices.fail);
 }

@@ -1,0 +1,119 @@
+import JSZip from 'jszip';
+
+import type { Journal } from '@/db/journal';
+import { readWholeJournal } from '@/db/repositories/wholeJournal';
+import type { LocalDate } from '@/domain/days';
+import { photoFileName } from '@/domain/promptTypes/photo';
+import type { Ports } from '@/platform/ports';
+
+import { stage, type Progress } from '../export/progress';
+import { exportName, fillAndShare } from '../export/sharing';
+import { atTrueAges, readAges } from './ages';
+import { JOURNAL_NAME, LIMITS, MEGABYTE, PHOTO_FOLDER } from './file';
+import { writeJournal } from './writing';
+import { drain, joined, requireWithin } from './zip';
+
+type BackupPorts = Pick<Ports, 'clock' | 'fileExchange' | 'photoFiles'>;
+type StoredFile = { name: string; size: number };
+
+/** The quickest level. Text packs nearly as well at it, and photos are not packed again. */
+const PACKING = {
+  type: 'uint8array',
+  compression: 'DEFLATE',
+  compressionOptions: { level: 1 },
+} as const;
+
+function inParts(photos: StoredFile[]): StoredFile[][] {
+  let part: StoredFile[] = [];
+  const parts = [part];
+  let size = 0;
+  for (const photo of photos) {
+    if (size + photo.size > LIMITS.photosPerPart * MEGABYTE) {
+      parts.push((part = []));
+      size = 0;
+    }
+    part.push(photo);
+    size += photo.size;
+  }
+  return parts;
+}
+
+/** A zip of journal.json alone. Every part starts from it, so the journal is packed only once. */
+async function packJournal(
+  journal: Journal,
+  now: number,
+  progress: Progress
+): Promise<{ packed: Uint8Array; photoIds: string[] }> {
+  const stored = await journal.read(async (sql) =>
+    atTrueAges(await readWholeJournal(sql, stage(progress, 0, 0.35)), await readAges(sql))
+  );
+  const { json, photoIds } = await writeJournal(stored, now, stage(progress, 0.35, 0.5));
+  // A backup that could not be restored would be worse than a message now.
+  requireWithin(LIMITS.journal, JOURNAL_NAME, json.length);
+  const stream = new JSZip()
+    .file(JOURNAL_NAME, json, { date: new Date(now) })
+    .generateInternalStream({ ...PACKING, streamFiles: true });
+  const pieces: Uint8Array[] = [];
+  let percent = 0;
+  stream.on('data', (_piece, state) => (percent = state.percent));
+  await drain(stream, (bytes) => {
+    pieces.push(bytes);
+    return progress(0.5 + percent / 200);
+  });
+  return { packed: joined(pieces), photoIds };
+}
+
+async function zipOf(
+  packed: Uint8Array,
+  photos: StoredFile[],
+  { photoFiles, clock }: BackupPorts,
+  progress: Progress
+): Promise<JSZip> {
+  const zip = await JSZip.loadAsync(packed);
+  const options = {
+    compression: 'STORE',
+    createFolders: false,
+    date: new Date(clock.now()),
+  } as const;
+  for (const [index, { name }] of photos.entries()) {
+    await progress(index / photos.length);
+    const bytes = await photoFiles.read(name);
+    if (bytes) zip.file(PHOTO_FOLDER + name, bytes, options);
+  }
+  return zip;
+}
+
+/** Shares one zip, or several numbered ones in turn. Photos that are not on the device are counted. */
+export async function exportBackup(
+  journal: Journal,
+  ports: BackupPorts,
+  today: LocalDate,
+  progress: Progress
+): Promise<{ parts: number; missingPhotos: number }> {
+  const { packed, photoIds } = await packJournal(
+    journal,
+    ports.clock.now(),
+    stage(progress, 0, 0.5)
+  );
+  const names = new Set(photoIds.map(photoFileName));
+  const photos = (await ports.photoFiles.list()).filter(({ name }) => names.has(name));
+  const parts = inParts(photos);
+  const partsProgress = stage(progress, 0.5, 1);
+
+  for (const [index, part] of parts.entries()) {
+    const partProgress = stage(partsProgress, index / parts.length, (index + 1) / parts.length);
+    const suffix = parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : '';
+    const file = await ports.fileExchange.create(exportName(today, 'zip', suffix), 'zip');
+    await fillAndShare(file, async () => {
+      const zip = await zipOf(packed, part, ports, stage(partProgress, 0, 0.5));
+      const size = part.reduce((sum, photo) => sum + photo.size, packed.length);
+      let written = 0;
+      await drain(zip.generateInternalStream(PACKING), async (bytes) => {
+        await file.append(bytes);
+        written += bytes.length;
+        await partProgress(0.5 + Math.min(1, written / size) / 2);
+      });
+    });
+  }
+  return { parts: parts.length, missingPhotos: names.size - photos.length };
+}

@@ -1,0 +1,69 @@
+import { unparse } from 'papaparse';
+
+import type { Journal } from '@/db/journal';
+import { answerText } from '@/domain/answers';
+import type { LocalDate } from '@/domain/days';
+import { writeStopwatch } from '@/domain/durations';
+import { photoFileName } from '@/domain/promptTypes/photo';
+import type { ValueFormat } from '@/domain/promptTypes/rules';
+import type { FileExchange } from '@/platform/fileExchange/types';
+
+import type { Progress } from './progress';
+import { exportName, fillAndShare } from './sharing';
+import { forWrittenDays, type WrittenDay } from './writtenDays';
+
+const COLUMNS = ['date', 'session', 'prompt', 'type', 'value'];
+const BYTE_ORDER_MARK = '\ufeff';
+const LINE_END = '\r\n';
+
+/** What a spreadsheet would run, full-width signs included. A negative number is not. */
+const FORMULA = /^(?!-\d+(\.\d+)?(e-\d+)?$)(\s*[-+=@－＋＝＠]|[\t\r])/;
+
+/** The same in every locale. A duration always has its hours, or "25:00" would be read as 25 h. */
+const PLAIN: ValueFormat = {
+  number: (value) => String(value),
+  yesNo: (yes) => (yes ? 'yes' : 'no'),
+  done: (done) => (done ? 'done' : 'not done'),
+  time: (time) => time,
+  duration: (milliseconds) => {
+    const text = writeStopwatch(milliseconds);
+    return text.length > 'MM:SS'.length ? text : `0:${text.padStart('MM:SS'.length, '0')}`;
+  },
+  list: (values) => values.join('; '),
+  photo: (photoId) => `photos/${photoFileName(photoId)}`,
+};
+
+function rowsOf(days: WrittenDay[]): string[][] {
+  const rows: string[][] = [];
+  for (const { date, answers } of days) {
+    for (const { prompt, entries, items } of answers) {
+      const { session, label } = prompt;
+      for (const entry of entries) {
+        const asked = entry.question === null ? label : `${label}: ${entry.question}`;
+        rows.push([date, session, asked, entry.type, answerText(prompt, entry, PLAIN)]);
+      }
+      for (const { text, done } of items) {
+        rows.push([date, session, label, 'checklist', `[${done ? 'x' : ' '}] ${text}`]);
+      }
+    }
+  }
+  return rows;
+}
+
+export async function exportCsv(
+  journal: Journal,
+  exchange: FileExchange,
+  today: LocalDate,
+  progress: Progress
+): Promise<void> {
+  const encoder = new TextEncoder();
+  const lines = (rows: string[][]): string =>
+    rows.length > 0 ? unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA }) + LINE_END : '';
+  await fillAndShare(await exchange.create(exportName(today, 'csv'), 'csv'), async (file) => {
+    await file.append(encoder.encode(BYTE_ORDER_MARK + lines([COLUMNS])));
+    await forWrittenDays(journal, null, progress, (days) =>
+      file.append(encoder.encode(lines(rowsOf(days))))
+    );
+    await progress(1);
+  });
+}

@@ -1,0 +1,107 @@
+import { randomUUID } from 'expo-crypto';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { Dimensions, Platform } from 'react-native';
+
+import { discardCopy, readCopy } from '../photoPicker/copies';
+import { MIME_TYPES, PRINT_QUALITY } from './formats';
+import type { ExportKind, FileExchange, OutgoingFile } from './types';
+
+const EXPORTS = 'Exports';
+/** The app's own folder, and those in which libraries leave copies. */
+const TEMPORARY_FOLDERS = [EXPORTS, 'Print', 'ImagePicker', 'ImageManipulator', 'DocumentPicker'];
+/** On Android the sheet can close before the receiving app has opened the file. */
+const ANDROID_GRACE_MS = 30_000;
+/** expo-print never answers if its renderer dies. */
+const LONGEST_PRINT_MINUTES = 5;
+
+function remove(item: File | Directory): void {
+  if (item.exists) item.delete();
+}
+
+/** Each export has a folder of its own, so that two of one name never meet. */
+function outgoing(name: string, kind: ExportKind): OutgoingFile & { file: File } {
+  const folder = new Directory(Paths.cache, EXPORTS, randomUUID());
+  folder.create({ intermediates: true });
+  const file = new File(folder, name);
+  let shared = false;
+  return {
+    file,
+    append: async (bytes) => file.write(bytes, { append: file.exists }),
+    share: async () => {
+      const { width, height } = Dimensions.get('window');
+      const anchor = { x: width / 2, y: height / 2 };
+      await shareAsync(file.uri, { mimeType: MIME_TYPES[kind], anchor });
+      shared = true;
+    },
+    discard: () => {
+      if (shared && Platform.OS === 'android') setTimeout(() => remove(folder), ANDROID_GRACE_MS);
+      else remove(folder);
+    },
+  };
+}
+
+function printedInTime(printing: Promise<{ uri: string }>): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timeout = setTimeout(() => {
+      reject(new Error(`The PDF was not ready after ${LONGEST_PRINT_MINUTES} minutes.`));
+      printing.then(({ uri }) => discardCopy(uri)).catch(reject);
+    }, LONGEST_PRINT_MINUTES * 60_000);
+    printing.then(({ uri }) => resolve(uri), reject).finally(() => clearTimeout(timeout));
+  });
+}
+
+export const exchange: FileExchange = {
+  create: async (name, kind) => outgoing(name, kind),
+
+  print: async (name, html, { width, height, margin }) => {
+    // Only iOS reads `margins`. Android takes them from the page's style sheet.
+    const margins = { top: margin, right: margin, bottom: margin, left: margin };
+    const uri = await printedInTime(printToFileAsync({ html, width, height, margins }));
+    let pdf: ReturnType<typeof outgoing> | undefined;
+    try {
+      pdf = outgoing(name, 'pdf');
+      await new File(uri).move(pdf.file);
+      return pdf;
+    } catch (error) {
+      pdf?.discard();
+      discardCopy(uri);
+      throw error;
+    }
+  },
+
+  shrinkPhoto: async (uri, side) => {
+    const context = ImageManipulator.manipulate(uri);
+    const whole = await context.renderAsync();
+    const scale = Math.min(1, side / Math.max(whole.width, whole.height));
+    const small = await context.resize({ width: Math.ceil(whole.width * scale) }).renderAsync();
+    try {
+      const options = { format: SaveFormat.JPEG, compress: PRINT_QUALITY, base64: true };
+      const saved = await small.saveAsync(options);
+      discardCopy(saved.uri);
+      return `data:image/jpeg;base64,${saved.base64}`;
+    } finally {
+      // The garbage collector does not see how large a bitmap is, and a book holds many.
+      [whole, small, context].forEach((shared) => shared.release());
+    }
+  },
+
+  // Any type is offered, since mail and cloud apps give zips all sorts of them.
+  choose: async () =>
+    ((await getDocumentAsync({ multiple: true })).assets ?? []).map(({ name, uri }) => ({
+      name,
+      size: new File(uri).size,
+      read: () => readCopy(uri),
+      discard: () => discardCopy(uri),
+    })),
+
+  findLeftovers: async () => {
+    const leftovers = TEMPORARY_FOLDERS.map((name) => new Directory(Paths.cache, name))
+      .filter(({ exists }) => exists)
+      .flatMap((folder) => folder.list());
+    return () => leftovers.forEach(remove);
+  },
+};

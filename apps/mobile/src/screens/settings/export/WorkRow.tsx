@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import type { IconName } from '@/components/glyphs';
+import { Message } from '@/components/Message';
+import { ProgressBar } from '@/components/ProgressBar';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import { SPACE } from '@/theme';
+
+import type { FileWork, WorkName, WorkState } from './useFileWork';
+
+type Props = {
+  work: FileWork;
+  name: WorkName;
+  icon: IconName;
+  label: string;
+  detail: string;
+  onPress: () => void;
+  /** The work is waiting for the user's answer, so there is no progress to show. */
+  waiting?: boolean;
+};
+
+function Status({
+  state,
+  onCancel,
+}: {
+  state: WorkState;
+  onCancel: () => void;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  if (state.stage === 'running') {
+    return (
+      <View style={styles.running}>
+        <View style={styles.bar}>
+          <ProgressBar label={t('exporting.progress')} fraction={state.fraction} />
+        </View>
+        <Button look="plain" label={t('common.cancel')} onPress={onCancel} />
+      </View>
+    );
+  }
+  if (state.text === '') return null;
+  return (
+    <View style={styles.ended}>
+      {state.stage === 'failed' ? (
+        <Message text={state.text} />
+      ) : (
+        <Text role="status" variant="label">
+          {state.text}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** A row that starts long work, with that work's progress or outcome beneath it. */
+export function WorkRow({ work, name, waiting, ...row }: Props): ReactElement {
+  const { state, busy, cancel } = work;
+  return (
+    <>
+      <Row {...row} disabled={busy} />
+      {state?.name === name && !waiting && <Status state={state} onCancel={cancel} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  running: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  bar: { flex: 1 },
+  ended: { paddingBottom: SPACE.md },
+});

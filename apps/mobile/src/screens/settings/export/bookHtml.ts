@@ -1,0 +1,98 @@
+import { t } from 'i18next';
+
+import type { WrittenAnswer, WrittenDay } from '@/application/export/writtenDays';
+import { answerText } from '@/domain/answers';
+import { SESSIONS, type LocalDate } from '@/domain/days';
+import { carriedNote } from '@/fields/checklist/carriedNote';
+import type { Formats } from '@/i18n/formats';
+import type { Paper } from '@/platform/fileExchange/types';
+import { COLORS } from '@/theme/colors';
+
+/** By the photo's id: a data address, or why there is none. */
+export type BookPhotos = ReadonlyMap<string, { src: string } | { failure: string }>;
+
+const { text, muted, accent, line } = COLORS.light;
+
+function styles({ width, height, margin }: Paper): string {
+  return `
+    @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+    body { margin: 0; color: ${text}; font: 11pt/1.45 Georgia, 'Noto Serif', serif; overflow-wrap: anywhere; }
+    header { padding-top: 200pt; text-align: center; }
+    header h1 { margin: 0 0 12pt; font-size: 28pt; font-weight: normal; }
+    header p { color: ${muted}; }
+    section { page-break-before: always; }
+    h2 { margin: 0; padding-bottom: 6pt; border-bottom: 1pt solid ${line}; font-size: 18pt; font-weight: normal; }
+    h3, h4, small { font-family: system-ui, sans-serif; }
+    h3 { margin: 14pt 0 0; color: ${accent}; font-size: 12pt; }
+    h2, h3, h4 { page-break-after: avoid; }
+    article { display: table; table-layout: fixed; width: 100%; margin-top: 6pt; }
+    h4, article div { display: table-cell; vertical-align: baseline; }
+    h4 { width: 110pt; padding-right: 12pt; }
+    h4, small { color: ${muted}; font-size: 9pt; font-weight: normal; }
+    p { margin: 0; white-space: pre-wrap; unicode-bidi: plaintext; }
+    img { display: block; max-width: 100%; max-height: 220pt; margin: 3pt 0; }
+    .pictured { page-break-inside: avoid; }
+    .pictured > * { vertical-align: top; }`;
+}
+
+function escaped(words: string): string {
+  return words.replace(/[&<>"]/g, (sign) => `&#${sign.charCodeAt(0)};`);
+}
+
+function paragraph(words: string, note?: string | false): string {
+  return `<p dir="auto">${escaped(words)}${note ? `  <small>${escaped(note)}</small>` : ''}</p>`;
+}
+
+function photoHtml(photoId: string, label: string, photos: BookPhotos): string {
+  const photo = photos.get(photoId) ?? { failure: t('fields.photoMissing') };
+  return 'src' in photo
+    ? `<img src="${photo.src}" alt="${escaped(label)}">`
+    : `<p><small>${escaped(photo.failure)}</small></p>`;
+}
+
+function answerHtml(
+  { prompt, entries, items }: WrittenAnswer,
+  photos: BookPhotos,
+  format: Formats
+): string {
+  const answers = entries.map((entry) => {
+    if (entry.type === 'photo') return photoHtml(String(entry.value), prompt.label, photos);
+    const question =
+      entry.question === null ? '' : `<p dir="auto"><i>${escaped(entry.question)}</i></p>`;
+    const note = entry.source === 'health' && t('card.fromHealth');
+    return question + paragraph(answerText(prompt, entry, format), note);
+  });
+  const list = items.map((item) =>
+    paragraph(`${item.done ? '✓' : '○'}\u2002${item.text}`, carriedNote(item, format))
+  );
+  const look = entries.some(({ type }) => type === 'photo') ? ' class="pictured"' : '';
+  return `<article${look}><h4>${escaped(prompt.label)}</h4><div>${[...answers, ...list].join('')}</div></article>`;
+}
+
+export function dayHtml(
+  { date, answers }: WrittenDay,
+  photos: BookPhotos,
+  format: Formats
+): string {
+  const sessions = SESSIONS.map((session) => {
+    const html = answers
+      .filter(({ prompt }) => prompt.session === session)
+      .map((answer) => answerHtml(answer, photos, format));
+    return html.length > 0 ? `<h3>${t(`sessions.${session}`)}</h3>${html.join('')}` : '';
+  });
+  return `<section><h2>${escaped(format.date(date, 'full'))}</h2>${sessions.join('')}</section>`;
+}
+
+/** The page can load and run nothing. Its title is the name that a browser gives the PDF. */
+export function bookHtml(
+  book: { name: string; from: LocalDate; to: LocalDate; days: string[] },
+  paper: Paper,
+  format: Formats
+): string {
+  const [from, to] = [format.date(book.from, 'withYear'), format.date(book.to, 'withYear')];
+  return `<!doctype html><html><head><meta charset="utf-8">
+    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src data:; style-src 'unsafe-inline'">
+    <title>${escaped(book.name)}</title><style>${styles(paper)}</style></head><body>
+    <header><h1>${t('common.appName')}</h1>${paragraph(from === to ? from : t('book.span', { from, to }))}
+    ${paragraph(t('book.days', { count: book.days.length }))}</header>${book.days.join('')}</body></html>`;
+}

@@ -1,0 +1,80 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Progress } from '@/application/export/progress';
+import { causeOf } from '@/domain/causes';
+import { useServices } from '@/state/context';
+
+export type WorkName = 'pdf' | 'csv' | 'backup' | 'restore' | 'undo';
+
+export type WorkState = { name: WorkName } & (
+  { stage: 'running'; fraction: number } | { stage: 'failed' | 'ended'; text: string }
+);
+
+/** It may give a note that stays on screen. */
+type Work = (actions: typeof import('./actions'), progress: Progress) => Promise<string | void>;
+
+export type FileWork = {
+  state: WorkState | null;
+  busy: boolean;
+  run: (name: WorkName, work: Work) => Promise<void>;
+  cancel: () => void;
+};
+
+const FAILURE_TEXTS = {
+  pdf: 'exporting.failed',
+  csv: 'exporting.failed',
+  backup: 'exporting.stopped',
+  restore: 'restoring.failed',
+  undo: 'restoring.failed',
+} as const;
+
+/** How long the work may run before the screen gets a turn to redraw and take a tap. */
+const TURN_MS = 150;
+
+/** One export or restore at a time, with its progress and how it ended. */
+export function useFileWork(): FileWork {
+  const { t } = useTranslation();
+  const { autosave, notices, format, ports } = useServices();
+  const [state, setState] = useState<WorkState | null>(null);
+  const running = useRef<{ cancelled: boolean } | null>(null);
+
+  async function run(name: WorkName, work: Work): Promise<void> {
+    if (running.current) return;
+    const current = (running.current = { cancelled: false });
+    const cancellation = new Error(t('exporting.cancelled'));
+    let shownAt = ports.clock.now();
+    async function progress(fraction: number): Promise<void> {
+      if (Math.abs(ports.clock.now() - shownAt) >= TURN_MS) {
+        setState({ name, stage: 'running', fraction });
+        await new Promise((resume) => setTimeout(resume));
+        shownAt = ports.clock.now();
+      }
+      if (current.cancelled) throw cancellation;
+    }
+
+    notices.setState({ latest: null });
+    setState({ name, stage: 'running', fraction: 0 });
+    let explain = causeOf;
+    try {
+      const actions = await import('./actions');
+      explain = (error) => actions.explain(error, format);
+      await autosave.requireSaved();
+      setState({ name, stage: 'ended', text: (await work(actions, progress)) ?? '' });
+    } catch (error) {
+      setState(
+        error === cancellation
+          ? { name, stage: 'ended', text: cancellation.message }
+          : { name, stage: 'failed', text: t(FAILURE_TEXTS[name], { cause: explain(error) }) }
+      );
+    } finally {
+      running.current = null;
+    }
+  }
+
+  function cancel(): void {
+    if (running.current) running.current.cancelled = true;
+  }
+
+  return { state, busy: state?.stage === 'running', run, cancel };
+}
