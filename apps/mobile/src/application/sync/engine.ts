@@ -54,7 +54,7 @@ function statusAfter({ unread, batches }: Pulled, photos: PhotosLeft): SyncStatu
   const bad = unread.find((batch) => batch.problem !== 'notArrived');
   if (bad) return { state: 'error', reason: bad.problem, detail: `${bad.cause} (${bad.name})` };
   const inTransit = unread.length > 0 || batches.some(({ uploaded }) => !uploaded);
-  return { state: inTransit || photos !== 'none' ? 'syncing' : 'on' };
+  return { state: inTransit || photos === 'more' || photos === 'waiting' ? 'syncing' : 'on' };
 }
 
 function untilStopped(folder: CloudFolder, isStopped: () => boolean): CloudFolder {
@@ -82,8 +82,11 @@ export function createSyncEngine(given: SyncParts): SyncEngine {
   };
   const parts = { ...given, folder, store, onRecords };
 
-  async function compact({ progress: before, batches }: Pulled): Promise<void> {
-    let progress = before;
+  async function compact(pulled: Pulled): Promise<void> {
+    let { progress } = pulled;
+    // A batch that could not be read is left as it is, and holds up none of the others.
+    const known = new Set(progress.cursor);
+    const batches = pulled.batches.filter(({ name }) => known.has(name));
     if (progress.retiring.folds.length === 0) {
       // A clock that was set back must not put the next scrub off for years.
       const scrubIsDue = Math.abs(clock.now() - progress.scrubbedAt) >= SCRUB_EVERY_MS;
@@ -109,7 +112,7 @@ export function createSyncEngine(given: SyncParts): SyncEngine {
     progress = await pushAll(parts, pulled.progress);
     const photos = photosDue ? await transferPhotos(parts) : 'none';
     photosDue = photos !== 'none';
-    if (pulled.unread.length === 0) await compact({ ...pulled, progress });
+    await compact({ ...pulled, progress });
     return { status: statusAfter(pulled, photos), unfinished: photos === 'more' };
   }
 

@@ -14,8 +14,11 @@ export type PhotoPlaces = {
   onPhotoArrived: (name: string) => void;
 };
 
-/** `more` goes on at once; `waiting` is for files that the cloud has yet to deliver. */
-export type PhotosLeft = 'none' | 'more' | 'waiting';
+/**
+ * `more` goes on at once. `waiting` is for files that the cloud has yet to deliver, and `absent`
+ * for those that the other device has yet to upload.
+ */
+export type PhotosLeft = 'none' | 'more' | 'waiting' | 'absent';
 
 /** Text gets its turn between rounds, so years of photos never hold up today's entry. */
 const PHOTOS_PER_ROUND = 40;
@@ -54,7 +57,8 @@ export async function transferPhotos(places: PhotoPlaces): Promise<PhotosLeft> {
       moved++;
     }
   }
-  return pending > 0 ? 'waiting' : 'none';
+  if (pending > 0) return 'waiting';
+  return [...answers].every((name) => here.has(name) || there.get(name)) ? 'none' : 'absent';
 }
 
 /** A file of which the journal knows nothing stays, because its record may be on its way. */

@@ -33,14 +33,17 @@ export type SyncStore = {
   remove: (name: string) => Promise<void>;
 };
 
+function goneFrom(batches: readonly Batch[], cursor: Cursor): BatchName[] {
+  const listed = new Set(batches.map(({ name }) => name));
+  return parseBatchNames(cursor.filter((name) => !listed.has(name)));
+}
+
 /** Drops the names of batches that are gone, once the batch that stands for them has been read. */
 export function tidyCursor(cursor: Cursor, batches: readonly Batch[]): Cursor {
-  const known = new Set(cursor);
-  const read = batches.filter(({ name }) => known.has(name));
-  const listed = new Set(read.map(({ name }) => name));
-  return parseBatchNames(cursor)
-    .filter((seen) => listed.has(seen.name) || !read.some((batch) => standsFor(batch, seen)))
+  const replaced = goneFrom(batches, cursor)
+    .filter((old) => batches.some((batch) => standsFor(batch, old) && cursor.includes(batch.name)))
     .map(({ name }) => name);
+  return cursor.filter((name) => !replaced.includes(name));
 }
 
 export function createSyncStore(
@@ -49,6 +52,8 @@ export function createSyncStore(
   newId: () => string
 ): SyncStore {
   let lastNumber = 0;
+  // Only an update of the app can read these, so they are not downloaded again before then.
+  const tooNew = new Map<string, Reading>();
 
   async function add(
     range: Pick<BatchName, 'series' | 'first' | 'last'>,
@@ -61,27 +66,28 @@ export function createSyncStore(
 
   async function pull(since: Cursor): Promise<Pull> {
     const files = new Map((await folder.list('batches')).map((file) => [file.name, file]));
-    const batches = parseBatchNames([...files.keys()]).map(
-      (batch) => ({ ...batch, ...files.get(batch.name) }) as Batch
+    const batches = parseBatchNames([...files.keys()]).map((batch) =>
+      Object.assign(batch, files.get(batch.name))
     );
-    const seen = parseBatchNames(since);
-    const own = [...batches, ...seen].filter(({ series }) => series === ownSeries);
+    const gone = goneFrom(batches, since);
+    const own = [...batches, ...gone].filter(({ series }) => series === ownSeries);
     lastNumber = Math.max(0, ...own.map(({ last }) => last));
     const known = new Set(since);
     return {
       batches,
       unread: batches.filter(({ name }) => !known.has(name)).reverse(),
-      incomplete: seen.some(
-        (old) => !files.has(old.name) && !batches.some((batch) => standsFor(batch, old))
-      ),
+      incomplete: gone.some((old) => !batches.some((batch) => standsFor(batch, old))),
     };
   }
 
   async function read({ name, size }: Batch): Promise<Reading> {
-    const tooLarge = sizeProblem(size);
-    if (tooLarge) return tooLarge;
+    const refusal = tooNew.get(name) ?? sizeProblem(size);
+    if (refusal) return refusal;
     const bytes = await folder.read('batches', name);
-    return bytes?.length === size ? decodeBatch(bytes) : { problem: 'notArrived' };
+    if (bytes?.length !== size) return { problem: 'notArrived' };
+    const decoded = await decodeBatch(bytes);
+    if ('problem' in decoded && decoded.problem === 'newerFile') tooNew.set(name, decoded);
+    return decoded;
   }
 
   return {

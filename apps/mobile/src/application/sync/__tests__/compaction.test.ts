@@ -132,6 +132,18 @@ describe('photos', () => {
     expect(textOf(b.photoFiles.files)).toBe('the whole sea');
   });
 
+  test('a file that is uploaded after its record was read is fetched at the next sync', async () => {
+    const { a, b } = await setUp();
+    await a.addPhoto('View', DAY, 'sea');
+    a.cloud.before = async (call, name) => {
+      if (call === 'write' && name?.endsWith('.jpg')) await b.sync();
+    };
+    await a.sync();
+    expect([await b.answer('View', DAY), b.photoFiles.files.size]).toEqual([expect.any(String), 0]);
+    await b.sync();
+    expect(textOf(b.photoFiles.files)).toBe('sea');
+  });
+
   test('one that lost leaves the cloud within 30 days, and its device still keeps it', async () => {
     const { a, b, clock, storage, syncDaily } = await setUp();
     await a.addPhoto('View', DAY, 'sea');

@@ -35,8 +35,12 @@ export function jsonOf<T>({ bytes }: DriveAnswer): T {
 type Explanation = { message?: string; errors?: { reason?: string }[] };
 
 function explanationOf(answer: DriveAnswer): Explanation {
-  const isJson = answer.headers.get('Content-Type')?.includes('json');
-  return (isJson && jsonOf<{ error?: Explanation }>(answer).error) || {};
+  try {
+    return jsonOf<{ error?: Explanation }>(answer).error ?? {};
+  } catch {
+    // A gateway in front of Drive answers in HTML, and its status says all there is to say.
+    return {};
+  }
 }
 
 /** An answer that trying again later may change. */
