@@ -10,6 +10,7 @@ import { exportCsv } from '@/application/export/csv';
 import type { Progress } from '@/application/export/progress';
 import { causeOf } from '@/domain/causes';
 import { momentAt } from '@/domain/days';
+import { photoFileName } from '@/domain/promptTypes/photo';
 import type { Formats } from '@/i18n/formats';
 import type { ChosenFile } from '@/platform/fileExchange/types';
 import type { Services } from '@/state/services';
@@ -94,7 +95,7 @@ export async function restore(
   ask: (text: string) => Promise<RestoreMode | null>,
   progress: Progress
 ): Promise<string> {
-  const { journal, ports, format } = services;
+  const { journal, ports, format, sync } = services;
   const backup = await openBackup(journal, ports.photoFiles, files, progress);
   await progress(1);
   const mode = await ask(questionText(backup.summary, format));
@@ -102,6 +103,9 @@ export async function restore(
   await changeJournal(services, t('restoring.restored'), () =>
     restoreBackup(journal, ports.photoFiles, backup, mode, progress)
   );
+  // A photo that was missing may be on screen, and no record has changed to redraw it.
+  const names = backup.parts.flatMap(({ photoPaths }) => [...photoPaths.keys()].map(photoFileName));
+  sync.setState(({ arrivedPhotos }) => ({ arrivedPhotos: new Set([...arrivedPhotos, ...names]) }));
   return missingText(backup.summary);
 }
 
