@@ -9,6 +9,13 @@ const MARK = 'quince';
 const heading = (app: App, name: string) =>
   expect(app.page.getByRole('heading', { name }).first()).toBeVisible();
 const back = (app: App) => button(app, 'Back').click();
+const row = (app: App, name: string) => app.page.getByRole('button', { name });
+
+async function exported(app: App, name: string) {
+  const download = app.page.waitForEvent('download');
+  await row(app, name).click();
+  return (await download).path();
+}
 
 /** One step for each route, in an order that a user could take. */
 const TOUR: Record<string, (app: App) => Promise<void>> = {
@@ -24,12 +31,15 @@ const TOUR: Record<string, (app: App) => Promise<void>> = {
     await button(app, 'Add prompt').click();
   },
   async PromptEditor(app) {
-    await app.page.getByRole('dialog').getByRole('button', { name: /^Photo/ }).click();
+    await app.page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Photo/ })
+      .click();
     await app.field('Label').fill(`The ${MARK} tree`);
     await button(app, 'Save').click();
   },
   async RemovedFields(app) {
-    await app.page.getByRole('button', { name: 'Removed fields' }).click();
+    await row(app, 'Removed fields').click();
     await heading(app, 'Removed fields');
     await back(app);
     await back(app);
@@ -47,7 +57,7 @@ const TOUR: Record<string, (app: App) => Promise<void>> = {
     await app.page.getByRole('radio', { name: 'Days', exact: true }).click();
   },
   async Day(app) {
-    await app.page.getByRole('button', { name: 'June 2, 2026, written' }).click();
+    await row(app, 'June 2, 2026, written').click();
     await heading(app, 'June 2, 2026');
     await back(app);
   },
@@ -65,9 +75,20 @@ const TOUR: Record<string, (app: App) => Promise<void>> = {
     await app.goToTab('Settings');
     await button(app, 'Journal health').click();
     await expect(app.page.getByRole('list', { name: 'Journal health' })).toContainText('Photos1');
+
+    expect(readFileSync(await exported(app, 'Export CSV'), 'utf8')).toContain(`Pick the ${MARK}`);
+    const chooser = app.page.waitForEvent('filechooser');
+    const backup = await exported(app, 'Export backup');
+    await row(app, 'Restore from backup').click();
+    await (await chooser).setFiles(backup);
+    await button(app, 'Merge').click();
+    await expect(app.page.getByText('Backup restored')).toBeVisible();
+
+    await row(app, 'Export PDF').click();
+    await expect.poll(() => app.page.evaluate('window.printed')).toContain(`Pick the ${MARK}`);
   },
   async Privacy(app) {
-    await app.page.getByRole('button', { name: 'Your privacy' }).click();
+    await row(app, 'Your privacy').click();
     await heading(app, 'What is stored where');
   },
 };
@@ -84,6 +105,8 @@ test('every screen and export works with the network cut, and no text leaves the
   await app.startWith({ days: 40 }, { settings: { patternsEnabled: true } });
   await app.cutNetwork();
   await app.devTools.send('Network.clearBrowserCache');
+  // Stands in for the print dialog, in the frame that holds the book.
+  await app.context.addInitScript('window.print = () => (top.printed = document.body.innerText)');
   const outside: string[] = [];
   const failed: string[] = [];
   app.context.on('console', (message) => outside.push(message.text()));

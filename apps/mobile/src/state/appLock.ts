@@ -18,6 +18,7 @@ type LockState = {
 export type AppLock = StoreApi<LockState> & {
   follow: (presence: Presence) => void;
   unlock: () => Promise<void>;
+  whenUnlocked: () => Promise<void>;
   /** Asks for the owner either way. */
   setEnabled: (enabled: boolean) => Promise<void>;
 };
@@ -90,5 +91,16 @@ export function createAppLock(
     if (message !== null) notices.show({ message });
   }
 
-  return { ...store, follow, unlock, setEnabled };
+  async function whenUnlocked(): Promise<void> {
+    if (!store.getState().locked) return;
+    await new Promise<void>((resolve) => {
+      const stop = store.subscribe(({ locked }) => {
+        if (locked) return;
+        stop();
+        resolve();
+      });
+    });
+  }
+
+  return { ...store, follow, unlock, whenUnlocked, setEnabled };
 }

@@ -22,7 +22,7 @@ export const privacy = {
     'There is no server of ours, and no analytics, ads or crash reports. Nothing is sold, mined or used for training.',
   stored: 'What is stored where',
   asked: 'What the app may ask for',
-  askedHint: 'Each is asked only when you first use it. The journal works without any of them.',
+  askedHint: 'Each comes up only when you first need it. The journal works without any of them.',
   topics: {
     device: {
       title: 'On this device',

@@ -6,6 +6,7 @@ import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 
+import { errand } from '../errands';
 import { discardCopy, readCopy } from '../photoPicker/copies';
 import { MIME_TYPES, PRINT_QUALITY } from './formats';
 import type { ExportKind, FileExchange, OutgoingFile } from './types';
@@ -34,7 +35,7 @@ function outgoing(name: string, kind: ExportKind): OutgoingFile & { file: File }
     share: async () => {
       const { width, height } = Dimensions.get('window');
       const anchor = { x: width / 2, y: height / 2 };
-      await shareAsync(file.uri, { mimeType: MIME_TYPES[kind], anchor });
+      await errand(shareAsync(file.uri, { mimeType: MIME_TYPES[kind], anchor }));
       shared = true;
     },
     discard: () => {
@@ -91,7 +92,7 @@ export const exchange: FileExchange = {
 
   // Any type is offered, since mail and cloud apps give zips all sorts of them.
   choose: async () =>
-    ((await getDocumentAsync({ multiple: true })).assets ?? []).map(({ name, uri }) => ({
+    ((await errand(getDocumentAsync({ multiple: true }))).assets ?? []).map(({ name, uri }) => ({
       name,
       size: new File(uri).size,
       read: () => readCopy(uri),

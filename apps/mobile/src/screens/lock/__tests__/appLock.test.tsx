@@ -207,6 +207,25 @@ test('a photo open at full size is taken down by the lock', async () => {
   expect(viewers()).toEqual([]);
 });
 
+test.each(['Export PDF', 'Export CSV', 'Export backup'])(
+  '%s, left to finish by itself, is shared only after unlocking',
+  async (name) => {
+    const { ports } = await openWithLock();
+    await press('tab', 'Settings');
+    let resumeDisk = () => {};
+    const slowDisk = new Promise<void>((resolve) => (resumeDisk = resolve));
+    ports.database.beforeStatement = () => slowDisk;
+    await press('button', name);
+    await move(ports, 'left', 'here');
+    resumeDisk();
+    await settle(5000);
+    expect(ports.fileExchange.shared).toEqual([]);
+    await unlock(ports);
+    await settle(5000);
+    expect(ports.fileExchange.shared).toHaveLength(1);
+  }
+);
+
 test('a notice does not show over the lock screen', async () => {
   const { notices } = await openWithLock({ kind: 'cancelled' });
   await act(async () => notices.show({ message: `Deleted “${SECRET}”` }));

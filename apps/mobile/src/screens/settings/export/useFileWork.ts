@@ -35,7 +35,7 @@ const TURN_MS = 150;
 /** One export or restore at a time, with its progress and how it ended. */
 export function useFileWork(): FileWork {
   const { t } = useTranslation();
-  const { autosave, notices, format, ports } = useServices();
+  const { appLock, autosave, notices, format, ports } = useServices();
   const [state, setState] = useState<WorkState | null>(null);
   const running = useRef<{ cancelled: boolean } | null>(null);
 
@@ -50,6 +50,8 @@ export function useFileWork(): FileWork {
         await new Promise((resume) => setTimeout(resume));
         shownAt = ports.clock.now();
       }
+      // An export ends in a share sheet, which must not open over the lock screen.
+      if (name !== 'restore' && name !== 'undo') await appLock.whenUnlocked();
       if (current.cancelled) throw cancellation;
     }
 
