@@ -3,14 +3,13 @@ import type { ErrorObject } from 'ajv';
 import { causeOf } from '@/domain/causes';
 import { isLocalDate } from '@/domain/days';
 import { TYPE_RULES } from '@/domain/promptTypes';
-import { photoFileName } from '@/domain/promptTypes/photo';
+import { isPhotoId, photoFileName } from '@/domain/promptTypes/photo';
 import type { Entry, Photo, Stamped, StampedSet } from '@/domain/records';
 
 import schema from '../../../../../data/contracts/sync-batch.schema.json';
 import { validatorFor } from '../validation';
 
 const FORMAT = schema.properties.format.const;
-const ID = { $ref: 'backup.schema.json#/definitions/id' };
 
 /** Above a whole batch of the longest answers, and above any photo. */
 export const LARGEST_FILE_BYTES = 100_000_000;
@@ -46,10 +45,14 @@ function describe(error: ErrorObject | undefined): string {
     : `${error?.instancePath} ${error?.message}`.trim();
 }
 
-/** What the schema cannot say. A photo's id becomes a file name, so it has to be an id. */
-function contentProblem(records: CloudRecords, isId: (value: unknown) => boolean): string | null {
+/** What the schema cannot say. */
+function contentProblem(records: CloudRecords): string | null {
   const fitsType = ({ deleted, type, value }: Stamped<Entry>): boolean =>
-    deleted ? value === null : type === 'photo' ? isId(value) : TYPE_RULES[type].hasShape(value);
+    deleted
+      ? value === null
+      : type === 'photo'
+        ? isPhotoId(value)
+        : TYPE_RULES[type].hasShape(value);
   const { entries = [], checklistItems = [], stopwatchRuns = [] } = records;
   const misfit = entries.findIndex((entry) => !fitsType(entry));
   if (misfit >= 0) return `/records/entries/${misfit}/value does not fit its type`;
@@ -71,7 +74,7 @@ export async function decodeBatch(bytes: Uint8Array): Promise<Decoded> {
   }
   const isBatch = await validatorFor<{ records: CloudRecords }>(schema);
   if (!isBatch(file)) return damaged(describe(isBatch.errors?.[0]));
-  const problem = contentProblem(file.records, await validatorFor(ID));
+  const problem = contentProblem(file.records);
   if (problem) return damaged(problem);
 
   const { photos, ...others } = file.records;

@@ -5,6 +5,7 @@ import { photoFileName } from '@/domain/promptTypes/photo';
 import type { PhotoFiles } from '@/platform/photoFiles/types';
 import type { CloudFolder } from '@/platform/sync/types';
 
+import { inPhotoTurn } from '../photos';
 import { LARGEST_FILE_BYTES } from './batchFormat';
 
 export type PhotoPlaces = {
@@ -52,7 +53,7 @@ export async function transferPhotos(places: PhotoPlaces): Promise<PhotosLeft> {
         pending++;
         continue;
       }
-      await photoFiles.write(name, bytes);
+      await inPhotoTurn(journal, () => photoFiles.write(name, bytes));
       places.onPhotoArrived(name);
       moved++;
     }

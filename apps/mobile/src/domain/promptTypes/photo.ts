@@ -11,3 +11,8 @@ export const photo: PromptTypeRules<string> = {
 export function photoFileName(photoId: string): string {
   return `${photoId}.jpg`;
 }
+
+/** An id from a backup or from the cloud becomes the name of a file, so it must be no path. */
+export function isPhotoId(value: unknown): boolean {
+  return isText(value) && /^[0-9a-f-]{36}$/i.test(value);
+}

@@ -4,7 +4,7 @@ export const signIn = {
   cancelled:
     'Sign-in is needed for cloud sync. You can try again, or keep your journal on this device.',
   failed: 'Signing in did not work: {{cause}}',
-  needsPhone: 'Sync needs the phone app. Here, your journal stays in this browser.',
+  needsPhone: 'Sync needs the phone app.\nHere, your journal stays in this browser.',
   signOut: 'Sign out',
   stopSyncing: 'Sign out and stop syncing',
   signOutTitle: 'Sign out?',
@@ -24,7 +24,7 @@ export const sync = {
     otherAccount: 'Sync with a different account?',
   },
   offDetail: 'Your journal is only on this device. Sign in to sync it through your own {{cloud}}.',
-  onDetail: 'Through your own {{cloud}}. Last synced {{time}}.',
+  onDetail: 'Through your own {{cloud}}.\nLast synced {{time}}.',
   syncingDetail: 'Through your own {{cloud}}. You can keep writing.',
   otherAccountDetail:
     'This journal was last synced with another account. If you go on, it is uploaded to this {{cloud}} account and merged with any journal there. Nothing has been sent yet.',

@@ -1,6 +1,7 @@
 import { isBlank } from '@/domain/answers';
 import { entryId } from '@/domain/ids';
 import { TYPE_RULES } from '@/domain/promptTypes';
+import { isPhotoId } from '@/domain/promptTypes/photo';
 import type { AnswerValue, Entry, Prompt, PromptType, Stamp, Stamped } from '@/domain/records';
 
 import { inSlices, type Progress } from '../../export/progress';
@@ -17,12 +18,9 @@ const MAY_HAVE_CHANGED = ['notAnOption', 'outOfRange', 'offStep'];
 /** A number, a time or a truth value that has been put in quotes or spelled loosely. */
 const MISSPELLED = /^\s*([-+]?[\d.,: ]+([ap]m)?|true|false)\s*$/i;
 
-/** A photo's id becomes the name of its file. */
-const FILE_NAME = /^[0-9a-f-]{36}$/i;
-
 function flawAs(type: PromptType, value: AnswerValue, prompt: Prompt): Flaw | null {
   const rules = TYPE_RULES[type];
-  const hasShape = rules.hasShape(value) && (type !== 'photo' || FILE_NAME.test(String(value)));
+  const hasShape = rules.hasShape(value) && (type !== 'photo' || isPhotoId(value));
   if (!hasShape) return { code: 'wrongType', type };
   const problem = rules.problem?.(value, prompt);
   return problem && !MAY_HAVE_CHANGED.includes(problem.code) ? problem : null;
