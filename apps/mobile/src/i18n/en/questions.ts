@@ -6,7 +6,7 @@ export const questions = {
   position: '{{position}} of {{total}}',
   moveTo: 'Move to {{session}}',
   summary: '{{first}} · {{second}}',
-  removed: '{{label}} removed, with its answers kept',
+  removed: '{{label}} removed',
   groups: { write: 'Remember', tick: 'Get done', measure: 'Measure', pick: 'Pick' },
   purposes: {
     paragraph: 'Write as much as you like',
