@@ -20,7 +20,7 @@ import type { Undo } from './answers';
 import { renameInAnswers } from './optionRenames';
 import { pauseStopwatch } from './stopwatches';
 
-export type PromptEdit = {
+type PromptEdit = {
   promptId: string;
   /** The prompt as the editor found it. */
   before: PromptDefinition;

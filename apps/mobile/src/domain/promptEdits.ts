@@ -9,7 +9,7 @@ export type Renames = ReadonlyMap<string, string>;
 /** What a day holds for a prompt. A checklist's day has no value. */
 export type DayAnswer = Pick<Entry, 'date' | 'type' | 'value'>;
 
-export type RetypingCount = { editable: number; readOnly: number };
+type RetypingCount = { editable: number; readOnly: number };
 
 function isValid(definition: PromptDefinition): boolean {
   return !Object.values(definitionProblems(definition)).some(Boolean);

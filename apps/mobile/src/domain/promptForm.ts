@@ -25,7 +25,7 @@ export type PromptForm = Pick<PromptDefinition, 'label' | 'session' | 'type' | '
 
 export type FormProblems = Partial<Record<keyof PromptDefinition | NumberName, Problem | null>>;
 
-export type FormReading = { definition: PromptDefinition; problems: FormProblems };
+type FormReading = { definition: PromptDefinition; problems: FormProblems };
 
 export function formOf(
   prompt: PromptDefinition,

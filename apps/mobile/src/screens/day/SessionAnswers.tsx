@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import type { RereadAnswer } from '@/application/reread';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { SESSION_ICONS } from '@/components/sessionIcons';
+import { SessionHeading } from '@/components/SessionHeading';
 import { Text } from '@/components/Text';
 import { fits } from '@/domain/answers';
 import type { Session } from '@/domain/days';
@@ -44,16 +43,10 @@ function Answer({ prompt, entries, items }: RereadAnswer): ReactElement {
 type Props = { session: Session; answers: RereadAnswer[] };
 
 export function SessionAnswers({ session, answers }: Props): ReactElement {
-  const { t } = useTranslation();
   const styles = useStyles();
   return (
     <>
-      <View style={styles.heading}>
-        <Icon name={SESSION_ICONS[session]} tone="accent" />
-        <Text variant="heading" level={2}>
-          {t(`sessions.${session}`)}
-        </Text>
-      </View>
+      <SessionHeading session={session} style={styles.heading} />
       <Card rows>
         {answers.map((answer, index) => (
           <View
@@ -71,7 +64,7 @@ export function SessionAnswers({ session, answers }: Props): ReactElement {
 }
 
 const useStyles = themedStyles((colors) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginTop: SPACE.sm },
+  heading: { marginTop: SPACE.sm },
   answer: { paddingVertical: SPACE.md, gap: SPACE.xs },
   ruled: { borderTopWidth: 1, borderTopColor: colors.line },
 }));

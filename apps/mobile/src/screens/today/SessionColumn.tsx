@@ -4,9 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { Icon } from '@/components/Icon';
+import { SessionHeading } from '@/components/SessionHeading';
 import { SESSION_ICONS } from '@/components/sessionIcons';
-import { Text } from '@/components/Text';
 import type { LocalDate, Session } from '@/domain/days';
 import { promptsOn } from '@/domain/prompts';
 import { PromptCard } from '@/fields/card/PromptCard';
@@ -29,14 +28,7 @@ export function SessionColumn({ date, session, titled, onEdit, onReshape }: Prop
   const prompts = useMemo(() => promptsOn(all, date, session), [all, date, session]);
   return (
     <View style={styles.column}>
-      {titled && (
-        <View style={styles.title}>
-          <Icon name={SESSION_ICONS[session]} tone="accent" />
-          <Text variant="heading" level={2}>
-            {t(`sessions.${session}`)}
-          </Text>
-        </View>
-      )}
+      {titled && <SessionHeading session={session} />}
       {prompts.length === 0 ? (
         <EmptyState icon={SESSION_ICONS[session]} title={t('today.nothingAsked')} />
       ) : (
@@ -52,5 +44,4 @@ export function SessionColumn({ date, session, titled, onEdit, onReshape }: Prop
 
 const styles = StyleSheet.create({
   column: { flex: 1, gap: SPACE.md },
-  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

@@ -13,7 +13,7 @@ import { SPACE } from '@/theme';
 import { Hint, Titled } from './FormField';
 import type { FormState } from './usePromptForm';
 
-export type ListKind = 'choices' | 'standingItems' | 'questions';
+type ListKind = 'choices' | 'standingItems' | 'questions';
 
 type FieldProps = TextFieldProps & { value: string; onChangeText: (text: string) => void };
 

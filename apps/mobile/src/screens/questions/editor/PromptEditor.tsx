@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Columns, useTwoColumns } from '@/components/Columns';
 import { Message } from '@/components/Message';
 import { Screen } from '@/components/Screen';
 import { SessionSwitch } from '@/components/SessionSwitch';
@@ -11,7 +12,7 @@ import type { Prompt, PromptDefinition } from '@/domain/records';
 import { FIELDS } from '@/fields';
 import { SPACE } from '@/theme';
 
-import { Columns, FOOTER_WIDTH, useTwoColumns } from '../Columns';
+import { FOOTER_WIDTH } from '../footerWidth';
 import { EditorQuestion } from './EditorQuestion';
 import { Titled } from './FormField';
 import { HealthSourceRow } from './HealthSourceRow';
@@ -103,10 +104,17 @@ export function PromptEditor({ stored, definition, onBack }: Props): ReactElemen
       onBack={onBack}
       footer={footer}
     >
-      <Columns first={settings} second={outcome} />
+      <Columns>
+        <View style={styles.column}>{settings}</View>
+        <View style={styles.column}>{outcome}</View>
+      </Columns>
       <EditorQuestion saving={saving} />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ footer: { gap: SPACE.sm }, delete: { alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  column: { gap: SPACE.lg, marginBottom: SPACE.sm },
+  footer: { gap: SPACE.sm },
+  delete: { alignSelf: 'center' },
+});

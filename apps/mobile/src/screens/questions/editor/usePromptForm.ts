@@ -8,7 +8,7 @@ import type { PromptDefinition } from '@/domain/records';
 import { FIELDS } from '@/fields';
 import { useServices, useToday } from '@/state/context';
 
-export type FieldName = keyof FormProblems;
+type FieldName = keyof FormProblems;
 
 export type FormState = {
   form: PromptForm;

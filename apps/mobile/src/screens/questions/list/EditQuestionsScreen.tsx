@@ -6,12 +6,14 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Columns, useTwoColumns } from '@/components/Columns';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
+import { SESSIONS } from '@/domain/days';
 import type { StackScreenProps } from '@/screens/routes';
 import { SPACE } from '@/theme';
 
-import { Columns, FOOTER_WIDTH, useTwoColumns } from '../Columns';
+import { FOOTER_WIDTH } from '../footerWidth';
 import { TypeSheet } from '../TypeSheet';
 import { SessionList } from './SessionList';
 
@@ -39,10 +41,11 @@ export function EditQuestionsScreen({
     >
       <GestureHandlerRootView style={styles.frame}>
         <Animated.ScrollView ref={scrollView} contentContainerStyle={styles.content}>
-          <Columns
-            first={<SessionList session="morning" scrollView={scrollView} />}
-            second={<SessionList session="night" scrollView={scrollView} />}
-          />
+          <Columns>
+            {SESSIONS.map((session) => (
+              <SessionList key={session} session={session} scrollView={scrollView} />
+            ))}
+          </Columns>
           <Card rows>
             <Row
               opens
@@ -66,5 +69,5 @@ export function EditQuestionsScreen({
 const styles = StyleSheet.create({
   // The margin gives a lifted row room to grow into.
   frame: { flex: 1, marginHorizontal: -SPACE.lg },
-  content: { gap: SPACE.xl, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
 });

@@ -6,8 +6,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable, { type SortableGridRenderItem } from 'react-native-sortables';
 
 import { movePrompt } from '@/application/prompts';
-import { Icon } from '@/components/Icon';
-import { SESSION_ICONS } from '@/components/sessionIcons';
+import { SessionHeading } from '@/components/SessionHeading';
 import { Text } from '@/components/Text';
 import type { Session } from '@/domain/days';
 import { activePrompts } from '@/domain/prompts';
@@ -46,15 +45,9 @@ export function SessionList({ session, scrollView }: Props): ReactElement {
     [move, prompts.length]
   );
 
-  const title = t(`sessions.${session}`);
   return (
-    <View role="group" aria-label={title} style={styles.list}>
-      <View style={styles.title}>
-        <Icon name={SESSION_ICONS[session]} tone="accent" />
-        <Text variant="heading" level={2}>
-          {title}
-        </Text>
-      </View>
+    <View role="group" aria-label={t(`sessions.${session}`)} style={styles.list}>
+      <SessionHeading session={session} />
       {prompts.length === 0 && <Text tone="muted">{t('questions.none')}</Text>}
       <Sortable.Grid
         key={failedMoves}
@@ -82,6 +75,5 @@ export function SessionList({ session, scrollView }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACE.sm },
-  title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  list: { gap: SPACE.sm, marginBottom: SPACE.md },
 });
