@@ -22,7 +22,7 @@ export const privacy = {
     'There is no server of ours, and no analytics, ads or crash reports. Nothing is sold, mined or used for training.',
   stored: 'What is stored where',
   asked: 'What the app may ask for',
-  askedHint: 'Each comes up only when you first need it. The journal works without any of them.',
+  askedHint: 'Nothing is asked until you need it, and the journal works if you say no.',
   topics: {
     device: {
       title: 'On this device',
