@@ -67,15 +67,14 @@ test('the chart spaces days by date, leaves gaps, and draws values on their grid
 
   await app.page.mouse.click(dots[1].x + 1, dots[2].y);
   await expect(app.page.getByText('20 €Wed, May 6')).toBeVisible();
-  await expect(app.page.getByText('Goal: 15 €')).toBeVisible();
+  await expect(app.page.getByRole('main').getByText('Goal: 15 €')).toBeVisible();
   await audit(app, 'chart-gaps');
 });
 
 test('a long journal is charted, reread, searched and summed up', async ({ app }) => {
   test.slow();
-  const { page } = await app
-    .startWith({ days: 900 }, { settings: { patternsEnabled: true } })
-    .then(() => app);
+  await app.startWith({ days: 900 }, { settings: { patternsEnabled: true } });
+  const { page } = app;
   await app.goToTab('History');
   await expect(page.getByRole('img', { name: 'Chart of Sleep: 29 values' })).toBeVisible();
   await audit(app, 'chart-month');
@@ -86,8 +85,9 @@ test('a long journal is charted, reread, searched and summed up', async ({ app }
   for (const label of ['Meditation', 'Stretch']) {
     await chart(app, label);
     await expect(page.getByRole('img', { name: `Chart of ${label}: 89 values` })).toBeVisible();
-    await expectNothingClipped(page);
+    await expect(page.locator('[role="img"] path').first()).toBeAttached();
     await app.screenshot(`chart-${label}`);
+    await expectNothingClipped(page);
   }
 
   await choose(app, 'Days');

@@ -44,6 +44,6 @@ export async function currentPatterns(
 
   const results = strongestPatterns(await compareAllPairs(journal, present));
   // Results that cannot be kept are as right, and are worked out again next time.
-  await journal.write((tx) => writeDeviceState(tx, KEY, { basis, results })).catch(() => {});
+  journal.write((tx) => writeDeviceState(tx, KEY, { basis, results })).catch(() => {});
   return results;
 }

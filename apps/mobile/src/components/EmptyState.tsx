@@ -27,6 +27,11 @@ export function EmptyState({ icon, title, hint, children }: Props): ReactElement
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.xxl },
+  state: {
+    alignItems: 'center',
+    gap: SPACE.md,
+    paddingVertical: SPACE.xxl,
+    paddingHorizontal: SPACE.sm,
+  },
   text: { textAlign: 'center', maxWidth: '100%' },
 });

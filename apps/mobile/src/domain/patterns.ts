@@ -10,7 +10,7 @@ const CHANCE_MARGIN = 5.5;
 
 export type PromptSeries = Series & { promptId: string };
 
-/** `r` is null where the pair is skipped: for too few days, or a side that never varies. */
+/** Over the `n` days that both share. `r` is null where one side never varies. */
 export type Comparison = { a: PromptSeries; b: PromptSeries; n: number; r: number | null };
 
 export type PatternResult = {
@@ -58,8 +58,7 @@ function correlation(xs: readonly number[], ys: readonly number[]): number {
 
 export function compare(a: PromptSeries, b: PromptSeries): Comparison {
   const [xs, ys] = pairedValues(a, b);
-  const testable = xs.length >= LEAST_PAIRED_DAYS && varies(xs) && varies(ys);
-  return { a, b, n: xs.length, r: testable ? correlation(xs, ys) : null };
+  return { a, b, n: xs.length, r: varies(xs) && varies(ys) ? correlation(xs, ys) : null };
 }
 
 /** How far each value follows the one before it. */
@@ -87,22 +86,39 @@ function unusualDays(values: readonly number[]): number {
   return values.length - commonest;
 }
 
+/** Each value's place in order of size. Equal values share the mean of their places. */
+function ranks(values: readonly number[]): number[] {
+  const first = new Map<number, number>();
+  const last = new Map<number, number>();
+  Float64Array.from(values)
+    .sort()
+    .forEach((value, place) => {
+      if (!first.has(value)) first.set(value, place);
+      last.set(value, place);
+    });
+  return values.map((value) => (first.get(value)! + last.get(value)!) / 2);
+}
+
 /** The more pairs were tried, and the more each day echoes the last, the more evidence it takes. */
 function isBeyondChance({ a, b, n }: Comparison, r: number, pairsTested: number): boolean {
   const [xs, ys] = pairedValues(a, b);
   const echo = Math.max(0, autocorrelation(xs) * autocorrelation(ys));
   const independentDays = (n * (1 - echo)) / (1 + echo);
+  const clears = (strength: number, margin: number): boolean =>
+    Math.atanh(strength) * Math.sqrt(independentDays - 3) >=
+    Math.sqrt(2 * Math.log(pairsTested) + margin);
   return (
     independentDays > 3 &&
-    Math.atanh(Math.abs(r)) * Math.sqrt(independentDays - 3) >=
-      Math.sqrt(2 * Math.log(pairsTested) + CHANCE_MARGIN) &&
-    Math.min(unusualDays(xs), unusualDays(ys)) >= LEAST_UNUSUAL_DAYS
+    clears(Math.abs(r), CHANCE_MARGIN) &&
+    Math.min(unusualDays(xs), unusualDays(ys)) >= LEAST_UNUSUAL_DAYS &&
+    // One day that is extreme on both sides lifts r, but not the correlation of the ranks.
+    clears(Math.sign(r) * correlation(ranks(xs), ranks(ys)), 0)
   );
 }
 
 /** What stands out among all pairs, strongest first. */
 export function strongestPatterns(comparisons: readonly Comparison[]): PatternResult[] {
-  const tested = comparisons.filter((pair): pair is Comparison & { r: number } => pair.r !== null);
+  const tested = comparisons.filter((pair): pair is Comparison & { r: number } => pair.r !== null && pair.n >= LEAST_PAIRED_DAYS);
   return tested
     .filter(({ r }) => Math.abs(r) >= LEAST_STRENGTH)
     .sort((one, other) => Math.abs(other.r) - Math.abs(one.r))

@@ -50,5 +50,5 @@ export function Figures({ prompt, values }: { prompt: Prompt; values: number[] }
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   figure: { flexGrow: 1, maxWidth: '100%' },
-  half: { minWidth: '45%' },
+  half: { flexBasis: '45%' },
 });

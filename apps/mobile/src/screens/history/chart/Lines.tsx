@@ -13,26 +13,24 @@ export type Heights = (number | null)[];
 
 type Props = { width: number; daily: Heights; average: Heights | null };
 
-/** Beyond this many days, dots would run into each other. */
-const MOST_DOTS = 90;
+const NO_LINE: [] = [];
 
 /** The library's line chart without its axes, fitted so that 0 and 1 lie on the plot's edges. */
 export const Lines = memo(function Lines({ width, daily, average }: Props) {
   const { accent, accentFaint } = useColors();
   const color = average ? accentFaint : accent;
-  const dotted = !average && daily.filter((height) => height !== null).length <= MOST_DOTS;
-  // A value between two gaps has no line, so it always gets a dot.
+  // A value between two gaps has no line, so it keeps its dot.
   const isAlone = (day: number): boolean => (daily[day - 1] ?? daily[day + 1] ?? null) === null;
   return (
     <View style={styles.frame}>
       <LineChart
-        // It does not draw its paths again for a new size.
-        key={width}
-        data={daily.map((height, day) => ({
+        // The first line costs three views a day for its labels, so it is left empty.
+        data={NO_LINE}
+        data2={daily.map((height, day) => ({
           value: height ?? undefined,
-          hideDataPoint: !dotted && !isAlone(day),
+          hideDataPoint: average !== null && !isAlone(day),
         }))}
-        data2={average?.map((height) => ({ value: height ?? undefined }))}
+        data3={average?.map((height) => ({ value: height ?? undefined }))}
         interpolateMissingValues={false}
         maxValue={1}
         width={width}
@@ -47,13 +45,13 @@ export const Lines = memo(function Lines({ width, daily, average }: Props) {
         xAxisThickness={0}
         hideAxesAndRules
         disableScroll
-        color1={color}
-        thickness1={average ? 1 : 2}
-        dataPointsColor1={color}
-        dataPointsRadius1={average ? 1.5 : 3}
-        color2={accent}
-        thickness2={2.5}
-        hideDataPoints2
+        color2={color}
+        thickness2={average ? 1 : 2}
+        dataPointsColor2={color}
+        dataPointsRadius2={average ? 1.5 : 3}
+        color3={accent}
+        thickness3={2.5}
+        hideDataPoints3
       />
     </View>
   );

@@ -22,5 +22,6 @@ export function averageText(prompt: Prompt, average: number, format: Formats): s
 
 /** Beside the grid there is no room for a unit of the user's own. */
 export function gridText(prompt: Prompt, value: number, format: Formats): string {
+  if (value === 0 && !isYesOrNo(prompt)) return format.number(0, null);
   return valueText({ ...prompt, unit: null }, value, format);
 }
