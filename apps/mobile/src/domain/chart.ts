@@ -19,7 +19,7 @@ export const CHART_DAYS = Math.max(
 );
 
 /** Up to this many values are told apart by eye. More get dimmed behind their average. */
-export const FEW_VALUES = 45;
+const FEW_VALUES = 45;
 
 const MOST_SECTIONS = 5;
 
@@ -49,6 +49,19 @@ export function movingAverage(
     const known = daily.slice(index, index + span).filter((value) => value !== null);
     return known.length >= span / 3 ? mean(known) : null;
   });
+}
+
+/** The average's line, where the values in range are many, and close enough together for one. */
+export function averageLine(
+  series: Series,
+  { days, averagedOver }: ChartRange,
+  last: number
+): (number | null)[] | null {
+  const first = last - days + 1;
+  const count = between(series, first, last).days.length;
+  if (averagedOver === null || count <= FEW_VALUES) return null;
+  const line = movingAverage(series, first, last, averagedOver);
+  return line.filter((value) => value !== null).length >= count / 2 ? line : null;
 }
 
 export function isYesOrNo({ type }: PromptDefinition): boolean {

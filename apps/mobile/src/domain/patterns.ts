@@ -118,7 +118,9 @@ function isBeyondChance({ a, b, n }: Comparison, r: number, pairsTested: number)
 
 /** What stands out among all pairs, strongest first. */
 export function strongestPatterns(comparisons: readonly Comparison[]): PatternResult[] {
-  const tested = comparisons.filter((pair): pair is Comparison & { r: number } => pair.r !== null && pair.n >= LEAST_PAIRED_DAYS);
+  const tested = comparisons.filter(
+    (pair): pair is Comparison & { r: number } => pair.r !== null && pair.n >= LEAST_PAIRED_DAYS
+  );
   return tested
     .filter(({ r }) => Math.abs(r) >= LEAST_STRENGTH)
     .sort((one, other) => Math.abs(other.r) - Math.abs(one.r))

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { writtenMonths } from '../calendar';
-import { gridValues, movingAverage } from '../chart';
+import { averageLine, CHART_RANGES, gridValues, movingAverage } from '../chart';
 import { blankDefinition } from '../prompts';
 
 const number = blankDefinition('night', 'number');
@@ -43,6 +43,15 @@ test('a grid has a few distinct lines and takes in every value', () => {
 test('an average leaves gaps out, and is a gap where too few days have a value', () => {
   const series = { days: [1, 2, 4], values: [2, 4, 9] };
   expect(movingAverage(series, 2, 7, 3)).toEqual([3, 3, 6.5, 9, 9, null]);
+});
+
+test('a year of daily values gets an average, and one of weekly values does not', () => {
+  const every = (step: number) => {
+    const days = Array.from({ length: Math.floor(365 / step) }, (_, index) => index * step);
+    return averageLine({ days, values: days }, CHART_RANGES[2], 364);
+  };
+  expect(every(1)?.at(-1)).toBe(349.5);
+  expect(every(7)).toBeNull();
 });
 
 test('the calendar lists this month and the written ones, and never half a month', () => {

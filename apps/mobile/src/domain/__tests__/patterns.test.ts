@@ -86,7 +86,12 @@ test('a result that rests on a few unusual days, or on a shared drift, is an ear
 test('a result that one extreme day carries is an early sign', () => {
   const [a, b] = [jumbled(30), upTo(30).map((day) => (day * 5) % 11)];
   const pair = [series('a', [...a, 200]), series('b', [...b, 200])];
-  const others = [3, 4].map((step) => series('', upTo(31).map((day) => (day * step) % 7)));
+  const others = [3, 4].map((step) =>
+    series(
+      '',
+      upTo(31).map((day) => (day * step) % 7)
+    )
+  );
   expect(patternsOf(...pair, ...others)[0]).toMatchObject({ promptB: 'b', earlySign: true });
 });
 

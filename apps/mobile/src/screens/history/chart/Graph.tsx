@@ -4,14 +4,7 @@ import { View } from 'react-native';
 
 import { WrappingRow } from '@/components/Chip';
 import { Text } from '@/components/Text';
-import {
-  byDay,
-  FEW_VALUES,
-  goalOf,
-  gridValues,
-  movingAverage,
-  type ChartRange,
-} from '@/domain/chart';
+import { averageLine, byDay, goalOf, gridValues, type ChartRange } from '@/domain/chart';
 import { dateOfDay } from '@/domain/days';
 import type { Prompt } from '@/domain/records';
 import type { Series } from '@/domain/series';
@@ -39,13 +32,10 @@ export function Graph({ prompt, series, shown, range, last }: Props): ReactEleme
   const [pointedAt, setPointedAt] = useState(Infinity);
   const first = last - range.days + 1;
   const count = shown.days.length;
-  const span = count > FEW_VALUES ? range.averagedOver : null;
   const goal = goalOf(prompt);
   const daily = useMemo(() => byDay(shown, first, last), [shown, first, last]);
-  const average = useMemo(
-    () => (span === null ? null : movingAverage(series, first, last, span)),
-    [series, first, last, span]
-  );
+  const average = useMemo(() => averageLine(series, range, last), [series, range, last]);
+  const span = average && range.averagedOver;
   const drawn = [...shown.values, ...(average ?? []).filter((value) => value !== null)];
 
   const distance = (day: number): number => Math.abs(day - Math.min(pointedAt, last));

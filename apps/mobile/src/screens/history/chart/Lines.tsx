@@ -15,6 +15,11 @@ type Props = { width: number; daily: Heights; average: Heights | null };
 
 const NO_LINE: [] = [];
 
+/** The library cuts off whatever hangs below its zero, so that lies a margin under the plot. */
+function raised(height: number | null): number | undefined {
+  return height === null ? undefined : MARGIN + height * SIZE.chart;
+}
+
 /** The library's line chart without its axes, fitted so that 0 and 1 lie on the plot's edges. */
 export const Lines = memo(function Lines({ width, daily, average }: Props) {
   const { accent, accentFaint } = useColors();
@@ -27,19 +32,18 @@ export const Lines = memo(function Lines({ width, daily, average }: Props) {
         // The first line costs three views a day for its labels, so it is left empty.
         data={NO_LINE}
         data2={daily.map((height, day) => ({
-          value: height ?? undefined,
+          value: raised(height),
           hideDataPoint: average !== null && !isAlone(day),
         }))}
-        data3={average?.map((height) => ({ value: height ?? undefined }))}
+        data3={average?.map((height) => ({ value: raised(height) }))}
         interpolateMissingValues={false}
-        maxValue={1}
+        maxValue={MARGIN + SIZE.chart}
         width={width}
-        height={SIZE.chart}
+        height={MARGIN + SIZE.chart}
         spacing={(width - 2 * MARGIN) / (daily.length - 1)}
         initialSpacing={MARGIN}
         endSpacing={MARGIN}
         yAxisExtraHeight={MARGIN}
-        overflowBottom={MARGIN}
         yAxisLabelWidth={0}
         yAxisThickness={0}
         xAxisThickness={0}
