@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
-import { SIZE, SPACE } from '@/theme';
+import { SIZE } from '@/theme';
 
 import { Button } from './Button';
 import type { IconName } from './glyphs';
 import { Icon } from './Icon';
-import { ScreenFrame } from './Screen';
+import { NarrowScreen } from './NarrowScreen';
 import { Text } from './Text';
 
 type Props = { icon: IconName; title: string; hint: string; cause?: string; onRetry?: () => void };
@@ -16,32 +15,18 @@ type Props = { icon: IconName; title: string; hint: string; cause?: string; onRe
 export function Standstill({ icon, title, hint, cause, onRetry }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <ScreenFrame>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Icon name={icon} tone="muted" size={SIZE.picture} />
-        <Text variant="title" level={1}>
-          {title}
+    <NarrowScreen>
+      <Icon name={icon} tone="muted" size={SIZE.picture} />
+      <Text variant="title" level={1}>
+        {title}
+      </Text>
+      <Text tone="muted">{hint}</Text>
+      {cause !== undefined && (
+        <Text selectable tone="error">
+          {cause}
         </Text>
-        <Text tone="muted">{hint}</Text>
-        {cause !== undefined && (
-          <Text selectable tone="error">
-            {cause}
-          </Text>
-        )}
-        {onRetry && <Button label={t('common.tryAgain')} onPress={onRetry} />}
-      </ScrollView>
-    </ScreenFrame>
+      )}
+      {onRetry && <Button label={t('common.tryAgain')} onPress={onRetry} />}
+    </NarrowScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZE.dialog,
-    alignSelf: 'center',
-    justifyContent: 'center',
-    gap: SPACE.lg,
-    padding: SPACE.xl,
-  },
-});

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { createDefaultPrompts } from '@/application/firstLaunch';
 import { Button } from '@/components/Button';
@@ -9,7 +8,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Message } from '@/components/Message';
 import { Row } from '@/components/Row';
-import { ScreenFrame } from '@/components/Screen';
+import { NarrowScreen } from '@/components/NarrowScreen';
 import { Text } from '@/components/Text';
 import { defaultPromptWords } from '@/i18n/defaultPromptWords';
 import { useServices } from '@/state/context';
@@ -21,7 +20,6 @@ import { useSignIn } from '../signIn/useSignIn';
 export function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
   const { journal, notices, ports } = useServices();
-  const { bottom } = useSafeAreaInsets();
 
   function begin(): void {
     createDefaultPrompts(journal, defaultPromptWords()).catch(notices.fail);
@@ -29,63 +27,53 @@ export function WelcomeScreen(): ReactElement {
   const signingIn = useSignIn(begin);
 
   return (
-    <ScreenFrame>
-      <ScrollView contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACE.xl }]}>
-        <View style={styles.promise}>
-          <View style={styles.marks}>
-            <Icon name="weather-sunset-up" tone="accent" size={SIZE.picture} />
-            <Icon name="weather-night" tone="accent" size={SIZE.picture} />
-          </View>
-          <Text variant="title" level={1}>
-            {t('common.appName')}
-          </Text>
-          <Text tone="muted">{t('welcome.tagline')}</Text>
-          <Card rows>
-            <Row
-              icon="cellphone-lock"
-              label={t('welcome.onDevice')}
-              detail={t('welcome.onDeviceDetail')}
-            />
-            <Row
-              icon="eye-off-outline"
-              label={t('welcome.noTracking')}
-              detail={t('welcome.noTrackingDetail')}
-            />
-            <Row
-              icon="cloud-off-outline"
-              label={t('welcome.offline')}
-              detail={t('welcome.offlineDetail')}
-            />
-          </Card>
+    <NarrowScreen>
+      <View style={styles.promise}>
+        <View style={styles.marks}>
+          <Icon name="weather-sunset-up" tone="accent" size={SIZE.picture} />
+          <Icon name="weather-night" tone="accent" size={SIZE.picture} />
         </View>
-        <Message text={signingIn.problem} />
-        {ports.signIn ? (
-          <SignInButton {...signingIn} />
-        ) : (
-          <Text variant="caption" tone="muted" style={styles.note}>
-            {t('signIn.needsPhone')}
-          </Text>
-        )}
-        <Button
-          label={t('welcome.withoutSync')}
-          look={ports.signIn ? 'plain' : 'filled'}
-          disabled={signingIn.busy}
-          onPress={begin}
-        />
-      </ScrollView>
-    </ScreenFrame>
+        <Text variant="title" level={1}>
+          {t('common.appName')}
+        </Text>
+        <Text tone="muted">{t('welcome.tagline')}</Text>
+        <Card rows>
+          <Row
+            icon="cellphone-lock"
+            label={t('welcome.onDevice')}
+            detail={t('welcome.onDeviceDetail')}
+          />
+          <Row
+            icon="eye-off-outline"
+            label={t('welcome.noTracking')}
+            detail={t('welcome.noTrackingDetail')}
+          />
+          <Row
+            icon="cloud-off-outline"
+            label={t('welcome.offline')}
+            detail={t('welcome.offlineDetail')}
+          />
+        </Card>
+      </View>
+      <Message text={signingIn.problem} />
+      {ports.signIn ? (
+        <SignInButton {...signingIn} />
+      ) : (
+        <Text variant="caption" tone="muted" style={styles.note}>
+          {t('signIn.needsPhone')}
+        </Text>
+      )}
+      <Button
+        label={t('welcome.withoutSync')}
+        look={ports.signIn ? 'plain' : 'filled'}
+        disabled={signingIn.busy}
+        onPress={begin}
+      />
+    </NarrowScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: SIZE.dialog,
-    alignSelf: 'center',
-    gap: SPACE.md,
-    padding: SPACE.xl,
-  },
   promise: { flexGrow: 1, justifyContent: 'center', gap: SPACE.lg },
   note: { textAlign: 'center' },
   marks: { flexDirection: 'row', gap: SPACE.sm },
