@@ -60,7 +60,7 @@ export function WorkRow({ work, name, waiting, ...row }: Props): ReactElement {
   const { state, busy, cancel } = work;
   return (
     <>
-      <Row {...row} disabled={busy} />
+      <Row {...row} explained disabled={busy} />
       {state?.name === name && !waiting && <Status state={state} onCancel={cancel} />}
     </>
   );
