@@ -35,7 +35,7 @@ export type Drafts = StoreApi<Record<string, Draft | undefined>> & {
   reassert: () => void;
 };
 
-const STILL_EDITING_MS = 2 * 60_000;
+export const STILL_EDITING_MS = 2 * 60_000;
 
 export function draftKey({ prompt, date }: Slot): string {
   return `${prompt.id}/${date}/${prompt.type}`;

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import type { Slot } from '@/application/answers';
 import { lengthProblem, TEXT_LIMITS } from '@/domain/problems';
 import { useServices } from '@/state/context';
+import { STILL_EDITING_MS } from '@/state/drafts';
 import { HOLD_MS } from '@/state/useAnswer';
 
 export type ItemTexts = {
@@ -14,11 +15,22 @@ export type ItemTexts = {
 
 /** To-dos are saved as they are typed, like any other text. */
 export function useItemTexts({ prompt, date }: Slot): ItemTexts {
-  const { autosave, view } = useServices();
+  const { autosave, view, journal, ports } = useServices();
+  const { clock } = ports;
   const [unsaved, setUnsaved] = useState<Record<string, string>>({});
+  const typing = useRef<{ at: number; stageAgain: () => void } | null>(null);
 
-  function type(itemId: string, text: string): void {
-    view.holdFor(HOLD_MS.typing);
+  // What is being edited wins over what a sync brings.
+  useEffect(
+    () =>
+      journal.subscribe(({ fromCloud }) => {
+        const last = typing.current;
+        if (fromCloud && last && clock.now() - last.at < STILL_EDITING_MS) last.stageAgain();
+      }),
+    [journal, clock]
+  );
+
+  function stage(itemId: string, text: string): void {
     setUnsaved((texts) => ({ ...texts, [itemId]: text }));
     autosave.stage(itemId, { prompt, date, itemId, text }, () => {
       if (lengthProblem(text.trim(), TEXT_LIMITS.item)) return;
@@ -26,7 +38,14 @@ export function useItemTexts({ prompt, date }: Slot): ItemTexts {
     });
   }
 
+  function type(itemId: string, text: string): void {
+    view.holdFor(HOLD_MS.typing);
+    typing.current = { at: clock.now(), stageAgain: () => stage(itemId, text) };
+    stage(itemId, text);
+  }
+
   function finish(): void {
+    typing.current = null;
     view.holdFor(HOLD_MS.afterwards);
     void autosave.flush();
   }

@@ -182,6 +182,24 @@ test('a sync never replaces text that is being edited, and keeps what arrived', 
   expect(screen.getByText('From the tablet')).toBeOnTheScreen();
 });
 
+test('nor a to-do that is being typed', async () => {
+  const ports = signedIn();
+  await openApp({ ports });
+  await type('Add item', 'Buy stamps');
+  const tablet = await syncedDevice(ports.cloud.storage);
+  await tablet.sync();
+  tablet.clock.advance(60_000);
+  await tablet.writeTodo(TODAY, 'Buy milk', (await tablet.todos(TODAY))[0]!.id);
+  await tablet.sync();
+  await cause(() => ports.cloud.setOnline(true));
+  await fireEvent(field('Add item'), 'submitEditing');
+  await settle(5000);
+  expect(screen.getByRole('checkbox', { name: 'Buy stamps' })).toBeOnTheScreen();
+
+  await tablet.sync();
+  expect(tablet.earlierVersions()).toMatchObject([{ kind: 'item', content: 'Buy milk' }]);
+});
+
 describe("another device's photo", () => {
   async function withPhotoInCloud() {
     const ports = signedIn();
