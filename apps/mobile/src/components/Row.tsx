@@ -41,8 +41,6 @@ type RowProps = Content & {
   opens?: boolean;
   /** For a row that folds more out under itself. */
   expanded?: boolean;
-  /** The second line only explains the action, and stays out of its name. */
-  explained?: boolean;
 };
 
 /** A line of a list. With `onPress` it is a button; `opens` adds the chevron of a link to more. */
@@ -51,7 +49,6 @@ export function Row({
   disabled,
   opens,
   expanded,
-  explained,
   children,
   ...content
 }: RowProps): ReactElement {
@@ -63,7 +60,7 @@ export function Row({
   );
   if (!onPress) return <View style={styles.row}>{inside}</View>;
   // A browser has no hints, so there the second line is part of the name.
-  const namesDetail = Platform.OS === 'web' && content.detail !== undefined && !explained;
+  const namesDetail = Platform.OS === 'web' && content.detail !== undefined;
   return (
     <Touchable
       label={namesDetail ? `${content.label} ${content.detail}` : content.label}

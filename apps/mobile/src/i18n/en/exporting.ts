@@ -1,14 +1,14 @@
 export const exporting = {
   title: 'Export and restore',
   pdf: 'Export PDF',
-  pdfHint: 'A book to print, with a page for each day',
-  someDays: 'Only some days in the book',
+  someDays: 'Choose days for the PDF',
   from: 'First day',
   to: 'Last day',
   csv: 'Export CSV',
-  csvHint: 'Every answer, for a spreadsheet',
+  copiesHint: 'The PDF is a book to print. The CSV opens in a spreadsheet.',
   backup: 'Export backup',
-  backupHint: 'Everything, photos included. It has no password.',
+  backupHint:
+    'A backup holds everything, photos too, and has no password. To restore one that is in parts, choose them all.',
   progress: 'Progress',
   failed: 'Nothing was exported. {{cause}}',
   stopped: 'The backup is not complete. {{cause}}',
@@ -30,7 +30,6 @@ export const book = {
 
 export const restoring = {
   restore: 'Restore from backup',
-  restoreHint: 'Choose a backup, or all of its parts',
   question: 'Restore this backup?',
   holds: 'This backup from {{made}} holds {{prompts}}, {{answers}} and {{photos}}.',
   span: 'It runs from {{from}} to {{to}}.',

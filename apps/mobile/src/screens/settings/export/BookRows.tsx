@@ -32,7 +32,6 @@ export function BookRows({ work }: { work: FileWork }): ReactElement {
         name="pdf"
         icon="book-open-page-variant-outline"
         label={t('exporting.pdf')}
-        detail={t('exporting.pdfHint')}
         onPress={() =>
           work.run('pdf', ({ exportBook }, progress) => exportBook(services, range, progress))
         }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
+import { Text } from '@/components/Text';
 import { useServices } from '@/state/context';
 
 import { BookRows } from './BookRows';
@@ -19,24 +20,23 @@ export function ExportSection(): ReactElement {
     <Section title={t('exporting.title')}>
       <Card rows>
         <BookRows work={work} />
-      </Card>
-      <Card rows>
         <WorkRow
           work={work}
           name="csv"
           icon="table"
           label={t('exporting.csv')}
-          detail={t('exporting.csvHint')}
           onPress={() => work.run('csv', ({ shareCsv }, progress) => shareCsv(services, progress))}
         />
       </Card>
+      <Text variant="caption" tone="muted">
+        {t('exporting.copiesHint')}
+      </Text>
       <Card rows>
         <WorkRow
           work={work}
           name="backup"
           icon="folder-zip-outline"
           label={t('exporting.backup')}
-          detail={t('exporting.backupHint')}
           onPress={() =>
             work.run('backup', ({ shareBackup }, progress) => shareBackup(services, progress))
           }
@@ -44,6 +44,9 @@ export function ExportSection(): ReactElement {
         <RestoreRow work={work} />
         <UndoRow work={work} />
       </Card>
+      <Text variant="caption" tone="muted">
+        {t('exporting.backupHint')}
+      </Text>
     </Section>
   );
 }

@@ -34,7 +34,6 @@ export function RestoreRow({ work }: { work: FileWork }): ReactElement {
         name="restore"
         icon="restore"
         label={t('restoring.restore')}
-        detail={t('restoring.restoreHint')}
         waiting={question !== null}
         onPress={() => chooseAndRestore().catch(services.notices.fail)}
       />

@@ -17,7 +17,7 @@ type Props = {
   name: WorkName;
   icon: IconName;
   label: string;
-  detail: string;
+  detail?: string;
   onPress: () => void;
   /** The work is waiting for the user's answer, so there is no progress to show. */
   waiting?: boolean;
@@ -60,7 +60,7 @@ export function WorkRow({ work, name, waiting, ...row }: Props): ReactElement {
   const { state, busy, cancel } = work;
   return (
     <>
-      <Row {...row} explained disabled={busy} />
+      <Row {...row} disabled={busy} />
       {state?.name === name && !waiting && <Status state={state} onCancel={cancel} />}
     </>
   );

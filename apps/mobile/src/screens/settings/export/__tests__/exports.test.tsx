@@ -192,7 +192,7 @@ test('P2: markup in an answer or a label stays text in the book', async () => {
 
 test('the book can be limited to a range of days', async () => {
   const { ports } = await openSettings({ given: thoughts('First', 'Second', 'Third') });
-  await press('switch', 'Only some days in the book');
+  await press('switch', 'Choose days for the PDF');
   await press('button', 'First day');
   await press('button', /June 2, 2026/);
   await press('button', 'Last day');
