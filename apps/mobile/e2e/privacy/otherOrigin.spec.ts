@@ -69,7 +69,8 @@ test('without the policy, the same requests get out, and the guard names each', 
 
   const paths = WAYS_OUT.map((way) => `/${way}`);
   await expect.poll(() => [...new Set(elsewhere.requests)].sort()).toEqual(paths);
-  const named = app.problems.list().filter((text) => text.startsWith('Request to another origin'));
-  expect(paths.filter((path) => !named.some((text) => text.endsWith(path)))).toEqual([]);
+  const isNamed = (path: string) =>
+    app.problems.list().some((text) => RegExp(`^Request to another origin: .*${path}$`).test(text));
+  await expect.poll(() => paths.filter(isNamed)).toEqual(paths);
   app.problems.allow(new RegExp(new URL(elsewhere.url).host));
 });
