@@ -6,13 +6,20 @@ import {
   writeFoldedDays,
 } from '@/db/repositories/search';
 import type { LocalDate } from '@/domain/days';
-import { fold, wordsOf, type WrittenDay } from '@/domain/search';
+import { fold, snippetOf, wordsOf, type SnippetPart, type WrittenDay } from '@/domain/search';
 
 /** Few enough that a save which comes in between hardly waits. */
 const DAYS_PER_TURN = 60;
 
-/** `texts` are those that hold a word, with the most words first. */
-export type FoundDay = { date: LocalDate; texts: WrittenDay['texts'] };
+const MOST_SNIPPETS = 2;
+
+export type FoundDay = {
+  date: LocalDate;
+  /** Of the texts that hold the most words. */
+  snippets: { promptId: string; parts: SnippetPart[] }[];
+  /** How many more texts hold a word. */
+  others: number;
+};
 
 export type Findings = { words: string[]; days: FoundDay[]; hasMore: boolean };
 
@@ -29,13 +36,16 @@ export async function prepareSearch(journal: Journal): Promise<void> {
   }
 }
 
-function withMatchingTexts({ date, texts }: WrittenDay, words: string[]): FoundDay {
+function withSnippets({ date, texts }: WrittenDay, words: string[]): FoundDay {
   const counted = texts.map((written) => {
     const folded = fold(written.text);
     return { written, count: words.filter((word) => folded.includes(word)).length };
   });
   const matching = counted.filter(({ count }) => count > 0).sort((a, b) => b.count - a.count);
-  return { date, texts: matching.map(({ written }) => written) };
+  const snippets = matching
+    .slice(0, MOST_SNIPPETS)
+    .map(({ written: { promptId, text } }) => ({ promptId, parts: snippetOf(text, words) }));
+  return { date, snippets, others: matching.length - snippets.length };
 }
 
 /** The latest `limit` days on which every word of the query was written. */
@@ -46,7 +56,7 @@ export async function search(journal: Journal, query: string, limit: number): Pr
   const days = await journal.read((sql) => readDaysWith(sql, words, limit + 1));
   return {
     words,
-    days: days.slice(0, limit).map((day) => withMatchingTexts(day, words)),
+    days: days.slice(0, limit).map((day) => withSnippets(day, words)),
     hasMore: days.length > limit,
   };
 }

@@ -8,8 +8,6 @@ export type WrittenDay = {
 
 export type SnippetPart = { text: string; matches: boolean };
 
-export const LONGEST_QUERY = 200;
-
 // Marks that writers add or leave out: Latin, Greek and Cyrillic accents, Hebrew and Arabic vowel
 // points, the nukta, and invisible ones. Indic and Thai vowels and kana voicing make another word.
 const OPTIONAL_MARKS =

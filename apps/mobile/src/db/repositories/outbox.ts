@@ -1,7 +1,8 @@
 import type { RecordKind, RecordTypes, Stamped, StampedSet } from '@/domain/records';
 import type { Sql } from '@/platform/database/types';
 
-import { RECORD_KINDS, selectJson, selectRecords, TABLES } from '../tables';
+import { RECORD_KINDS, selectRecords, TABLES } from '../tables';
+import { readRevision } from './revision';
 
 /** A new device reads the latest batch first, so the prompts are sent last. */
 const SENDING_ORDER = [...RECORD_KINDS.filter((kind) => kind !== 'prompts'), 'prompts' as const];
@@ -28,8 +29,7 @@ export async function readOutbox(sql: Sql, limit: number): Promise<Outbox> {
     if (waiting.length > 0) Object.assign(records, { [kind]: waiting });
     count += waiting.length;
   }
-  const revision = await selectJson<number>(sql, 'SELECT revision FROM journal_state');
-  return { records, count, revision };
+  return { records, count, revision: await readRevision(sql) };
 }
 
 /** A record that was written again after `revision` stays in the outbox. */

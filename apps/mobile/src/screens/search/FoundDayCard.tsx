@@ -7,25 +7,22 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { LocalDate } from '@/domain/days';
-import { snippetOf } from '@/domain/search';
 import { usePrompts, useServices } from '@/state/context';
 import { themedStyles } from '@/theme';
 
-const MOST_SNIPPETS = 2;
+type Props = FoundDay & { onOpen: (date: LocalDate) => void };
 
-type Props = FoundDay & { words: string[]; onOpen: (date: LocalDate) => void };
-
-export const FoundDayCard = memo(function FoundDayCard({ date, texts, words, onOpen }: Props) {
+export const FoundDayCard = memo(function FoundDayCard({ date, snippets, others, onOpen }: Props) {
   const { t } = useTranslation();
   const { format } = useServices();
   const prompts = usePrompts();
   const styles = useStyles();
   const title = format.date(date, 'full');
-  const snippets = texts.slice(0, MOST_SNIPPETS).map(({ promptId, text }) => ({
+  const labelled = snippets.map(({ promptId, parts }) => ({
     label: prompts.find(({ id }) => id === promptId)?.label,
-    parts: snippetOf(text, words),
+    parts,
   }));
-  const spoken = snippets.flatMap(({ label, parts }) => [
+  const spoken = labelled.flatMap(({ label, parts }) => [
     label,
     parts.map(({ text }) => text).join(''),
   ]);
@@ -34,7 +31,7 @@ export const FoundDayCard = memo(function FoundDayCard({ date, texts, words, onO
     <Touchable label={[title, ...spoken].join(', ')} onPress={() => onOpen(date)}>
       <Card>
         <Text variant="strong">{title}</Text>
-        {snippets.map(({ label, parts }, index) => (
+        {labelled.map(({ label, parts }, index) => (
           <View key={index}>
             <Text variant="label" tone="muted">
               {label}
@@ -52,9 +49,9 @@ export const FoundDayCard = memo(function FoundDayCard({ date, texts, words, onO
             </Text>
           </View>
         ))}
-        {texts.length > MOST_SNIPPETS && (
+        {others > 0 && (
           <Text variant="caption" tone="muted">
-            {t('search.moreMatches', { count: texts.length - MOST_SNIPPETS })}
+            {t('search.moreMatches', { count: others })}
           </Text>
         )}
       </Card>

@@ -4,14 +4,12 @@ import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Journal } from '@/application/journal';
-import { search } from '@/application/search';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadFailure } from '@/components/LoadFailure';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import type { LocalDate } from '@/domain/days';
-import { LONGEST_QUERY } from '@/domain/search';
 import { useJournalQuery } from '@/state/useLoaded';
 import { SPACE } from '@/theme';
 
@@ -19,12 +17,18 @@ import type { StackScreenProps } from '../routes';
 import { FoundDayCard } from './FoundDayCard';
 
 const DAYS_AT_ONCE = 20;
+const LONGEST_QUERY = 200;
 
 export function SearchScreen({ navigation }: StackScreenProps<'Search'>): ReactElement {
   const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const [{ query, limit }, setAsked] = useState({ query: '', limit: DAYS_AT_ONCE });
-  const load = useCallback((journal: Journal) => search(journal, query, limit), [query, limit]);
+  const load = useCallback(
+    // A background job shares this code. Imported plainly, it would join the start-up bundle.
+    async (journal: Journal) =>
+      (await import('@/application/search')).search(journal, query, limit),
+    [query, limit]
+  );
   const { data: findings, failure, retry } = useJournalQuery(load);
   const { words = [], days = [], hasMore = false } = findings ?? {};
   const openDay = useCallback(
@@ -63,7 +67,7 @@ export function SearchScreen({ navigation }: StackScreenProps<'Search'>): ReactE
         key={words.join()}
         data={days}
         keyExtractor={({ date }) => date}
-        renderItem={({ item }) => <FoundDayCard {...item} words={words} onOpen={openDay} />}
+        renderItem={({ item }) => <FoundDayCard {...item} onOpen={openDay} />}
         ListHeaderComponent={
           days.length > 0 ? (
             <Text role="status" variant="caption" tone="muted">

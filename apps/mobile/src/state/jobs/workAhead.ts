@@ -1,5 +1,3 @@
-import { prepareSearch } from '@/application/search';
-
 import { loadPatterns } from '../patterns';
 import { stopAll, type Job } from './job';
 
@@ -13,7 +11,7 @@ export const workAhead: Job = ({ journal, settings, view }) => {
   async function work(): Promise<void> {
     const { patternsEnabled, dayEndsAt } = settings.getState();
     if (patternsEnabled) await loadPatterns(journal, { today: view.getState().today, dayEndsAt });
-    await prepareSearch(journal);
+    await (await import('@/application/search')).prepareSearch(journal);
   }
 
   function workSoon(): void {
