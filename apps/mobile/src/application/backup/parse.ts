@@ -31,7 +31,8 @@ async function textOf(entry: ZipEntry, progress: Progress): Promise<string> {
 function flawOf({ keyword, params, parentSchema }: ErrorObject): Flaw {
   if (keyword === 'required') return { code: 'missing' };
   const allowed: unknown[] = params.allowedValues ?? [params.type].flat();
-  return { code: 'mustBe', expected: parentSchema?.title ?? allowed.map(String).join(' or ') };
+  const choices = `${keyword === 'type' ? 'a JSON ' : ''}${allowed.map(String).join(' or ')}`;
+  return { code: 'mustBe', expected: parentSchema?.title ?? choices };
 }
 
 function faultOf(errors: ErrorObject[]): Fault {

@@ -115,6 +115,13 @@ describe('the open format', () => {
     );
   });
 
+  test('times with a space, or a zone with no colon, are the same times', async () => {
+    const text = JSON.stringify(validJournal()).replaceAll('T06:30:00Z', ' 12:00:00+0530');
+    expect(await restoredFrom({ 'journal.json': text })).toEqual(
+      await restoredFrom({ 'journal.json': validJournal() })
+    );
+  });
+
   test('a carried to-do with no link is linked, so it is carried on once', async () => {
     const phone = await newPhone();
     await restore(phone, [await otherToolsZip()], 'replace');

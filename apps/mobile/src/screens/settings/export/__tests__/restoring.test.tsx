@@ -110,6 +110,7 @@ test('a bad file gets a message that names the cause, and changes nothing', asyn
       /Record 2 of “entries”.* “date” is "4 March 2026"\. It must be a date like/,
     ],
     [await changed((journal) => Object.assign(journal, { photos: undefined })), /has no “photos”/],
+    [await changed((journal) => (journal.prompts = [])), /at least one prompt/],
     [await withEntry(2, { source: undefined }), /Record 3 of “entries”.* has no “source”/],
     [await withEntry(0, { date: '2026-02-30' }), /Record 1 .* no such day/],
     [await withEntry(0, { updatedAt: '2026-03-03 21:15' }), /a time with its zone/],
