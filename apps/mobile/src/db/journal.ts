@@ -12,7 +12,7 @@ import { migrate } from './migrate';
 import { readDeviceState, writeDeviceState } from './repositories/deviceState';
 import { RECORD_KINDS, TABLES } from './tables';
 import { inTransaction } from './transaction';
-import { upsert, type OnConflict } from './upsert';
+import { restamp, upsert, type OnConflict } from './upsert';
 
 /** The only ways in which a record changes. */
 export type Transaction = Sql & {
@@ -21,6 +21,8 @@ export type Transaction = Sql & {
   save: (records: RecordSet) => Promise<void>;
   /** An edit that leaves tombstones without content. */
   erase: (records: RecordSet) => Promise<void>;
+  /** An edit that keeps stored records as they are, so that they outdate other devices' edits. */
+  renew: (kind: RecordKind, ids: readonly string[]) => Promise<void>;
   /** What the app makes by itself: as old as can be, and only where nothing is stored. */
   seed: (records: RecordSet) => Promise<void>;
   /** Keeps the later of each record. What came from the cloud is not sent back to it. */
@@ -77,6 +79,11 @@ function startTransaction(
     save: (records) => put(records, 'supersede', () => edit),
     erase: (records) =>
       put(records, 'supersede', (kind) => ({ ...TABLES[kind].erased, ...edit, deleted: true })),
+    renew: async (kind, ids) => {
+      if (ids.length === 0) return;
+      await restamp(sql, kind, ids, edit, (revision ??= await nextRevision(sql)));
+      change.kinds.add(kind);
+    },
     seed: (records) => put(records, 'keepStored', () => ({ ...edit, updatedAt: OLDEST })),
     merge: (records, from) => put(records, 'keepLater', () => ({}), from === 'cloud'),
   };

@@ -88,17 +88,17 @@ const firstSchema: Migration = {
     -- The to-dos whose last row is open, so that carrying never reads the whole past.
     CREATE TABLE open_todos (originId TEXT PRIMARY KEY) WITHOUT ROWID;
     CREATE TRIGGER item_added AFTER INSERT ON checklist_items ${TRACK_OPEN_TODO};
-    CREATE TRIGGER item_changed AFTER UPDATE ON checklist_items ${TRACK_OPEN_TODO};
+    CREATE TRIGGER item_changed AFTER UPDATE OF done, deleted ON checklist_items ${TRACK_OPEN_TODO};
 
     -- Each day's text, folded for search. A change only empties it; search fills it in again.
     CREATE TABLE search_days (day INTEGER PRIMARY KEY, text TEXT);
     CREATE INDEX search_days_emptied ON search_days (day) WHERE text IS NULL;
     CREATE TRIGGER text_added AFTER INSERT ON entries
       WHEN NEW.value GLOB '"*' ${FORGET_SEARCH_TEXT};
-    CREATE TRIGGER text_changed AFTER UPDATE ON entries
+    CREATE TRIGGER text_changed AFTER UPDATE OF value, question ON entries
       WHEN NEW.value GLOB '"*' OR OLD.value GLOB '"*' ${FORGET_SEARCH_TEXT};
     CREATE TRIGGER item_text_added AFTER INSERT ON checklist_items ${FORGET_SEARCH_TEXT};
-    CREATE TRIGGER item_text_changed AFTER UPDATE ON checklist_items ${FORGET_SEARCH_TEXT};
+    CREATE TRIGGER item_text_changed AFTER UPDATE OF text, deleted ON checklist_items ${FORGET_SEARCH_TEXT};
 
     CREATE TABLE stopwatch_runs (${STAMP},
       promptId TEXT NOT NULL,

@@ -1,4 +1,4 @@
-import type { RecordKind } from '@/domain/records';
+import type { RecordKind, Stamp } from '@/domain/records';
 import type { Sql } from '@/platform/database/types';
 
 import { columnsOf, HEALTH_TABLE, TABLES } from './tables';
@@ -53,5 +53,22 @@ export async function upsert(
         [JSON.stringify(cells), revision]
       );
     }
+  }
+}
+
+/** Stamps stored records as edited. It leaves their content, and so most indexes, alone. */
+export async function restamp(
+  sql: Sql,
+  kind: RecordKind,
+  ids: readonly string[],
+  { updatedAt, deviceId }: Stamp,
+  revision: number
+): Promise<void> {
+  for (const table of [TABLES[kind].name, ...(kind === 'entries' ? [HEALTH_TABLE] : [])]) {
+    await sql.run(
+      `UPDATE ${table} SET updatedAt = max(?2, updatedAt + 1), deviceId = ?3, revision = ?4
+       WHERE id IN (SELECT value FROM json_each(?1))`,
+      [JSON.stringify(ids), updatedAt, deviceId, revision]
+    );
   }
 }

@@ -1,11 +1,11 @@
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 
 import type { LocalDate, Session } from './days';
 import type { Entry } from './records';
 
 // Ids are derived wherever two devices could make the same thing, so that both make one record.
 // Stored journals depend on this namespace and on the order of the parts.
-const NAMESPACE = '7c1e4f52-3b9a-4d68-a0c7-5e2f8d91b634';
+const NAMESPACE = parse('7c1e4f52-3b9a-4d68-a0c7-5e2f8d91b634');
 
 function derive(...parts: string[]): string {
   return v5(parts.join('/'), NAMESPACE);

@@ -63,24 +63,37 @@ async function packJournal(
   return { packed: joined(pieces), photoIds };
 }
 
-async function zipOf(
+/** jszip would hold every photo of a part, so each is read only once the file before it is out. */
+async function partStream(
   packed: Uint8Array,
   photos: StoredFile[],
-  { photoFiles, clock }: BackupPorts,
-  progress: Progress
-): Promise<JSZip> {
+  { photoFiles, clock }: BackupPorts
+): Promise<JSZip.JSZipStreamHelper<Uint8Array>> {
   const zip = await JSZip.loadAsync(packed);
   const options = {
     compression: 'STORE',
     createFolders: false,
     date: new Date(clock.now()),
   } as const;
-  for (const [index, { name }] of photos.entries()) {
-    await progress(index / photos.length);
-    const bytes = await photoFiles.read(name);
-    if (bytes) zip.file(PHOTO_FOLDER + name, bytes, options);
+  const waiting: (() => void)[] = [];
+  for (const { name } of photos) {
+    const bytes = new Promise<void>((start) => waiting.push(start)).then(
+      async () => (await photoFiles.read(name)) ?? new Uint8Array()
+    );
+    zip.file(PHOTO_FOLDER + name, bytes, options);
   }
-  return zip;
+  return startingEachInTurn(zip.generateInternalStream(PACKING), waiting);
+}
+
+function startingEachInTurn(
+  stream: JSZip.JSZipStreamHelper<Uint8Array>,
+  waiting: (() => void)[]
+): typeof stream {
+  let lastOut: string | null = null;
+  return stream.on('data', (_piece, { currentFile }) => {
+    if (currentFile !== lastOut) waiting.shift()?.();
+    lastOut = currentFile;
+  });
 }
 
 /** Shares one zip, or several numbered ones in turn. Photos that are not on the device are counted. */
@@ -105,13 +118,12 @@ export async function exportBackup(
     const suffix = parts.length > 1 ? `-part-${index + 1}-of-${parts.length}` : '';
     const file = await ports.fileExchange.create(exportName(today, 'zip', suffix), 'zip');
     await fillAndShare(file, async () => {
-      const zip = await zipOf(packed, part, ports, stage(partProgress, 0, 0.5));
       const size = part.reduce((sum, photo) => sum + photo.size, packed.length);
       let written = 0;
-      await drain(zip.generateInternalStream(PACKING), async (bytes) => {
+      await drain(await partStream(packed, part, ports), async (bytes) => {
         await file.append(bytes);
         written += bytes.length;
-        await partProgress(0.5 + Math.min(1, written / size) / 2);
+        await partProgress(Math.min(1, written / size));
       });
     });
   }

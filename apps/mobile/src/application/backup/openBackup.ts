@@ -1,18 +1,19 @@
 import type { Journal } from '@/db/journal';
-import { readWholeJournal } from '@/db/repositories/wholeJournal';
+import { readSnapshot, type Snapshot } from '@/db/repositories/wholeJournal';
 import { fits } from '@/domain/answers';
 import { photoFileName } from '@/domain/promptTypes/photo';
 import type { ChosenFile } from '@/platform/fileExchange/types';
 import type { PhotoFiles } from '@/platform/photoFiles/types';
 
 import { stage, type Progress } from '../export/progress';
+import { archiveOpener, type Archive, type OpenArchive } from './archive';
 import { byId, contentsOf, countDropped, live, photoEntries, type Contents } from './contents';
 import { BackupError } from './faults';
 import { LIMITS, PHOTO_FOLDER, type BackupFile, type Records } from './file';
 import { parseJournal } from './parse';
 import { recordsOf } from './reading';
 import { timeOf } from './reading/checks';
-import { checksumOf, openArchive, requireWithin, sizeOf, type Archive } from './zip';
+import { checksumOf, requireWithin, sizeOf } from './zip';
 
 /** A zip, and the path inside it of each photo that it holds, by the photo's id. */
 export type Part = { file: ChosenFile; photoPaths: Map<string, string> };
@@ -21,6 +22,9 @@ export type Part = { file: ChosenFile; photoPaths: Map<string, string> };
 export type OpenBackup = {
   records: Records;
   parts: Part[];
+  openArchive: OpenArchive;
+  /** The journal as it was when the backup was compared with it. */
+  stored: Snapshot;
   summary: Contents & {
     exportedAt: number;
     /** Answers of another type than their prompt, which the app shows but cannot edit. */
@@ -64,8 +68,11 @@ type FirstPart = {
   part: Part;
 };
 
-async function readFirstPart(file: ChosenFile, progress: Progress): Promise<FirstPart> {
-  const archive = await openArchive(file);
+async function readFirstPart(
+  file: ChosenFile,
+  archive: Archive,
+  progress: Progress
+): Promise<FirstPart> {
   const json = await parseJournal(archive.journal, stage(progress, 0, 0.4));
   const records = await recordsOf(json, stage(progress, 0.4, 1));
   const places = photoPlaces(json, records);
@@ -73,8 +80,7 @@ async function readFirstPart(file: ChosenFile, progress: Progress): Promise<Firs
   return { records, exportedAt, places, checksum, part: partOf(file, archive, places) };
 }
 
-async function readOtherPart(file: ChosenFile, first: FirstPart): Promise<Part> {
-  const archive = await openArchive(file);
+function otherPartOf(file: ChosenFile, archive: Archive, first: FirstPart): Part {
   if (checksumOf(archive.journal) === first.checksum) return partOf(file, archive, first.places);
   throw new BackupError({ code: 'otherBackup', name: file.name, first: first.part.file.name });
 }
@@ -90,12 +96,17 @@ export async function openBackup(
   [firstFile, ...otherFiles]: [ChosenFile, ...ChosenFile[]],
   progress: Progress
 ): Promise<OpenBackup> {
-  const first = await readFirstPart(firstFile, stage(progress, 0, 0.7));
+  const openArchive = archiveOpener([firstFile, ...otherFiles]);
+  const [first, stored] = await Promise.all([
+    readFirstPart(firstFile, await openArchive(firstFile), stage(progress, 0, 0.8)),
+    // SQLite reads on its own thread meanwhile.
+    journal.read((sql) => readSnapshot(sql, async () => {})),
+  ]);
   const { records, exportedAt, places } = first;
   const parts = [first.part];
   for (const [index, file] of otherFiles.entries()) {
-    await progress(0.7 + (0.1 * index) / otherFiles.length);
-    parts.push(await readOtherPart(file, first));
+    await progress(0.8 + (0.2 * index) / otherFiles.length);
+    parts.push(otherPartOf(file, await openArchive(file), first));
   }
   const onDevice = await storedPhotoNames(photoFiles);
   const missingPhotos = [...places.keys()].filter(
@@ -106,11 +117,12 @@ export async function openBackup(
     const prompt = prompts.get(entry.promptId);
     return prompt && !fits(prompt, entry);
   }).length;
-  const stored = await journal.read((sql) => readWholeJournal(sql, stage(progress, 0.8, 1)));
-  const dropped = countDropped(stored, records);
+  const dropped = countDropped(stored.records, records);
   return {
     records,
     parts,
+    openArchive,
+    stored,
     summary: { ...contentsOf(records), exportedAt, readOnly, missingPhotos, dropped },
   };
 }

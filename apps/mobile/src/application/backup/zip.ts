@@ -1,10 +1,9 @@
-import JSZip from 'jszip';
+import type JSZip from 'jszip';
 
 import { causeOf } from '@/domain/causes';
-import type { ChosenFile } from '@/platform/fileExchange/types';
 
 import { BackupError } from './faults';
-import { JOURNAL_NAME, LIMITS, MEGABYTE } from './file';
+import { MEGABYTE } from './file';
 
 type Bytes = JSZip.JSZipStreamHelper<Uint8Array>;
 
@@ -14,10 +13,8 @@ export type ZipEntry = JSZip.JSZipObject & {
   _data: { uncompressedSize?: number; crc32?: number };
 };
 
-/** `files` has the entries beside and below the journal, by their lower-case path from there. */
-export type Archive = { journal: ZipEntry; files: Map<string, ZipEntry> };
-
 export function joined(pieces: readonly Uint8Array[]): Uint8Array {
+  if (pieces.length === 1 && pieces[0]) return pieces[0];
   const whole = new Uint8Array(pieces.reduce((size, { length }) => size + length, 0));
   let at = 0;
   for (const piece of pieces) {
@@ -102,42 +99,4 @@ export async function unpack(
     if (!(error instanceof StreamError)) throw error;
     throw new BackupError({ code: 'damaged', name: entry.name, cause: error.message });
   }
-}
-
-async function loadZip({ name, size, read }: ChosenFile): Promise<JSZip> {
-  requireWithin(LIMITS.zip, name, size);
-  const bytes = await read();
-  try {
-    return await JSZip.loadAsync(bytes);
-  } catch (error) {
-    const cause = causeOf(error);
-    if (String.fromCharCode(...bytes.subarray(0, 2)) !== 'PK') {
-      throw new BackupError({ code: 'notAZip', name });
-    }
-    if (/^Encrypted/.test(cause)) throw new BackupError({ code: 'encrypted', name });
-    // A zip's directory is at its end.
-    if (/end of (central|data)/i.test(cause)) throw new BackupError({ code: 'cutShort', name });
-    throw new BackupError({ code: 'damaged', name, cause });
-  }
-}
-
-/** Finds the journal at any depth, as zipping an unpacked backup again often adds a folder. */
-export async function openArchive(file: ChosenFile): Promise<Archive> {
-  const entries = Object.values((await loadZip(file)).files).map((entry) => ({
-    entry: entry as ZipEntry,
-    // Some Windows tools write backslashes.
-    path: entry.name.toLowerCase().replaceAll('\\', '/'),
-  }));
-  const journals = entries.filter(
-    ({ path }) => `/${path}`.endsWith(`/${JOURNAL_NAME}`) && !path.includes('__macosx/')
-  );
-  const [found] = journals;
-  if (!found) throw new BackupError({ code: 'noJournal', name: file.name });
-  if (journals.length > 1) throw new BackupError({ code: 'manyJournals', name: file.name });
-  requireWithin(LIMITS.journal, JOURNAL_NAME, sizeOf(found.entry));
-  const root = found.path.slice(0, -JOURNAL_NAME.length);
-  const files = entries
-    .filter(({ path }) => path.startsWith(root))
-    .map(({ path, entry }): [string, ZipEntry] => [path.slice(root.length), entry]);
-  return { journal: found.entry, files: new Map(files) };
 }

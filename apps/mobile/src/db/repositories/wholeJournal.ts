@@ -38,6 +38,19 @@ export async function readWholeJournal(
   return journal as Required<StampedSet>;
 }
 
+export type Snapshot = { revision: number; records: Required<StampedSet> };
+
+/** The whole journal, which is read only if something was written since `earlier`. */
+export async function readSnapshot(
+  sql: Sql,
+  onPage: (fraction: number) => Promise<void>,
+  earlier?: Snapshot
+): Promise<Snapshot> {
+  const revision = await selectJson<number>(sql, "SELECT revision || '' FROM journal_state");
+  if (revision === earlier?.revision) return earlier;
+  return { revision, records: await readWholeJournal(sql, onPage) };
+}
+
 export type DateRange = { from: LocalDate; to: LocalDate };
 
 /** The days on which there is anything to read, earliest first. */

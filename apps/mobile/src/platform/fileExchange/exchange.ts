@@ -1,14 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { Dimensions, Platform } from 'react-native';
 
 import { errand } from '../errands';
-import { discardCopy, readCopy } from '../photoPicker/copies';
-import { MIME_TYPES, PRINT_QUALITY } from './formats';
+import { discardCopy } from '../photoPicker/copies';
+import { MIME_TYPES, PRINT_QUALITY, READ_BYTES } from './formats';
 import type { ExportKind, FileExchange, OutgoingFile } from './types';
 
 const EXPORTS = 'Exports';
@@ -43,6 +43,17 @@ function outgoing(name: string, kind: ExportKind): OutgoingFile & { file: File }
       else remove(folder);
     },
   };
+}
+
+function readInto(buffer: Uint8Array, uri: string): void {
+  const handle = new File(uri).open(FileMode.ReadOnly);
+  try {
+    for (let at = 0; at < buffer.length; at += READ_BYTES) {
+      buffer.set(handle.readBytes(Math.min(READ_BYTES, buffer.length - at)), at);
+    }
+  } finally {
+    handle.close();
+  }
 }
 
 function printedInTime(printing: Promise<{ uri: string }>): Promise<string> {
@@ -95,7 +106,7 @@ export const exchange: FileExchange = {
     ((await errand(getDocumentAsync({ multiple: true }))).assets ?? []).map(({ name, uri }) => ({
       name,
       size: new File(uri).size,
-      read: () => readCopy(uri),
+      readInto: async (buffer) => readInto(buffer, uri),
       discard: () => discardCopy(uri),
     })),
 

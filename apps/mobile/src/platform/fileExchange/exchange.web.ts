@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { MIME_TYPES, PRINT_QUALITY } from './formats';
+import { MIME_TYPES, PRINT_QUALITY, READ_BYTES } from './formats';
 import type { FileExchange } from './types';
 
 const DOWNLOAD_STARTS_WITHIN_MS = 1000;
@@ -9,6 +9,17 @@ function download(name: string, blob: Blob): void {
   const href = URL.createObjectURL(blob);
   Object.assign(document.createElement('a'), { href, download: name }).click();
   setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
+}
+
+/** Every piece is read into the same memory. New pieces would pile up faster than they are freed. */
+async function readInto(buffer: Uint8Array, file: File): Promise<void> {
+  const reader = file.stream().getReader({ mode: 'byob' });
+  let { value: piece } = await reader.read(new Uint8Array(READ_BYTES));
+  for (let at = 0; piece?.length;) {
+    buffer.set(piece, at);
+    at += piece.length;
+    ({ value: piece } = await reader.read(new Uint8Array(piece.buffer)));
+  }
 }
 
 /** In the browser an export is only ever in memory, so nothing can be left behind. */
@@ -58,7 +69,7 @@ export const exchange: FileExchange = {
         ? {
             name: file.name,
             size: file.size,
-            read: async () => new Uint8Array(await file.arrayBuffer()),
+            readInto: (buffer: Uint8Array) => readInto(buffer, file),
             discard: () => URL.revokeObjectURL(uri),
           }
         : []

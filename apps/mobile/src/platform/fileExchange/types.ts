@@ -14,7 +14,8 @@ export type Paper = { width: number; height: number; margin: number };
 export type ChosenFile = {
   name: string;
   size: number;
-  read: () => Promise<Uint8Array>;
+  /** Fills a buffer of the file's size, so that many large files can take turns in one. */
+  readInto: (buffer: Uint8Array) => Promise<void>;
   /** Deletes the app's copy, never the user's file. */
   discard: () => void;
 };

@@ -44,7 +44,10 @@ describe('B1: 500 photos of 700 KB', () => {
     const exchange = Object.assign(fakeFileExchange(), { chosen: parts });
     const [first, ...others] = (await exchange.choose()).map((file) => ({
       ...file,
-      read: () => (photosAtEachRead.push(phone.photoFiles.files.size), file.read()),
+      readInto: (buffer: Uint8Array) => {
+        photosAtEachRead.push(phone.photoFiles.files.size);
+        return file.readInto(buffer);
+      },
     }));
     const backup = await openBackup(
       phone.journal,

@@ -1,6 +1,7 @@
 import type { ChecklistItem, Entry, RecordKind, Stamped } from '@/domain/records';
 
 import { ageOf, NEVER_THERE, type Ages } from '../ages';
+import type { Rewrite } from '../applying';
 import { byId } from '../contents';
 import type { Records } from '../file';
 import {
@@ -31,15 +32,13 @@ function digest(content: string): number {
 /** Null where the restore leaves the record's content as it is. */
 export function changeOf(
   kind: RecordKind,
-  written: AnyRecord,
-  stored: AnyRecord | undefined,
+  { record: { id }, content, before }: Rewrite,
   ages: Ages
 ): Change | null {
-  const content = contentOf(kind, written);
-  const age = stored ? ageOf(stored, ages) : NEVER_THERE;
-  if (!stored || age === NEVER_THERE) return [written.id, digest(content), null];
-  if (contentOf(kind, stored) === content) return null;
-  return [written.id, digest(content), { ...stored, updatedAt: age }];
+  const age = before ? ageOf(before, ages) : NEVER_THERE;
+  if (!before || age === NEVER_THERE) return [id, digest(content), null];
+  if (contentOf(kind, before) === content) return null;
+  return [id, digest(content), { ...before, updatedAt: age }];
 }
 
 export type UndoPlan = {

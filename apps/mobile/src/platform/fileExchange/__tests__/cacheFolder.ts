@@ -19,6 +19,8 @@ class Item {
   }
 }
 
+export const FileMode = { ReadOnly: 'r' };
+
 export class File extends Item {
   get size() {
     return fs.statSync(this.uri).size;
@@ -28,8 +30,13 @@ export class File extends Item {
     fs.writeFileSync(this.uri, bytes, { flag: append ? 'a' : 'w' });
   }
 
-  async bytes() {
-    return fs.readFileSync(this.uri);
+  open() {
+    const bytes = fs.readFileSync(this.uri);
+    let offset = 0;
+    return {
+      readBytes: (length: number) => bytes.subarray(offset, (offset += length)),
+      close() {},
+    };
   }
 
   async move(to: File) {
