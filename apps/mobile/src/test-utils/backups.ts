@@ -15,7 +15,7 @@ import { fakeFileExchange, type NamedBytes } from '@/platform/fileExchange/fileE
 import type { Ports } from '@/platform/ports';
 
 /** What backing up and restoring need of a device. */
-export type BackupDevice = { journal: Journal } & Pick<Ports, 'clock' | 'photoFiles'>;
+type BackupDevice = { journal: Journal } & Pick<Ports, 'clock' | 'photoFiles'>;
 
 export const unwatched: Progress = async () => {};
 

@@ -44,20 +44,20 @@ export type FilePrompt = With<
     createdAt?: Instant | null;
   };
 
-export type FileEntry = With<Entry, 'id' | 'date' | 'promptId' | 'source'> &
+type FileEntry = With<Entry, 'id' | 'date' | 'promptId' | 'source'> &
   Dated & { value: AnswerValue };
 
 export type FileItem = With<ChecklistItem, 'id' | 'promptId' | 'date' | 'text' | 'done' | 'order'> &
   Dated;
 
-export type FileRun = Dated & {
+type FileRun = Dated & {
   promptId: string;
   date: LocalDate;
   startedAt?: Instant | null;
   accumulatedMs: number;
 };
 
-export type FilePhoto = Omit<Photo, 'createdAt'> & Dated & { createdAt?: Instant | null };
+type FilePhoto = Omit<Photo, 'createdAt'> & Dated & { createdAt?: Instant | null };
 
 export type FileLists = {
   prompts: FilePrompt[];

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { getDocumentAsync } from 'expo-document-picker';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
@@ -23,6 +23,15 @@ function remove(item: File | Directory): void {
   if (item.exists) item.delete();
 }
 
+function withHandle(file: File, mode: FileMode, work: (handle: FileHandle) => void): void {
+  const handle = file.open(mode);
+  try {
+    work(handle);
+  } finally {
+    handle.close();
+  }
+}
+
 /** Each export has a folder of its own, so that two of one name never meet. */
 function outgoing(name: string, kind: ExportKind): OutgoingFile & { file: File } {
   const folder = new Directory(Paths.cache, EXPORTS, randomUUID());
@@ -31,7 +40,11 @@ function outgoing(name: string, kind: ExportKind): OutgoingFile & { file: File }
   let shared = false;
   return {
     file,
-    append: async (bytes) => file.write(bytes, { append: file.exists }),
+    append: async (bytes) => {
+      if (!file.exists) file.create();
+      // Not `write` with `append`: on iOS that uses a call which crashes when the disk is full.
+      withHandle(file, FileMode.Append, (handle) => handle.writeBytes(bytes));
+    },
     share: async () => {
       const { width, height } = Dimensions.get('window');
       const anchor = { x: width / 2, y: height / 2 };
@@ -46,14 +59,11 @@ function outgoing(name: string, kind: ExportKind): OutgoingFile & { file: File }
 }
 
 function readInto(buffer: Uint8Array, uri: string): void {
-  const handle = new File(uri).open(FileMode.ReadOnly);
-  try {
+  withHandle(new File(uri), FileMode.ReadOnly, (handle) => {
     for (let at = 0; at < buffer.length; at += READ_BYTES) {
       buffer.set(handle.readBytes(Math.min(READ_BYTES, buffer.length - at)), at);
     }
-  } finally {
-    handle.close();
-  }
+  });
 }
 
 function printedInTime(printing: Promise<{ uri: string }>): Promise<string> {

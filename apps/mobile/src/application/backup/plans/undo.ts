@@ -41,7 +41,7 @@ export function changeOf(
   return [id, digest(content), { ...before, updatedAt: age }];
 }
 
-export type UndoPlan = {
+type UndoPlan = {
   plan: Records;
   /** By id, the age that each planned record stands for. */
   ages: Map<string, number>;

@@ -19,23 +19,26 @@ class Item {
   }
 }
 
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', Append: 'a' };
 
 export class File extends Item {
   get size() {
     return fs.statSync(this.uri).size;
   }
 
-  write(bytes: Uint8Array, { append = false } = {}) {
-    fs.writeFileSync(this.uri, bytes, { flag: append ? 'a' : 'w' });
+  create() {
+    fs.writeFileSync(this.uri, '', { flag: 'wx' });
   }
 
-  open() {
-    const bytes = fs.readFileSync(this.uri);
-    let offset = 0;
+  open(mode: string) {
+    const descriptor = fs.openSync(this.uri, mode);
     return {
-      readBytes: (length: number) => bytes.subarray(offset, (offset += length)),
-      close() {},
+      readBytes: (length: number) => {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, fs.readSync(descriptor, bytes));
+      },
+      writeBytes: (bytes: Uint8Array) => fs.writeSync(descriptor, bytes),
+      close: () => fs.closeSync(descriptor),
     };
   }
 
