@@ -1,7 +1,11 @@
+import { writeFileSync } from 'node:fs';
+
 import type { Page } from '@playwright/test';
 
+import { unzip, validJournal, zipOf } from '@/test-utils/backups';
+
 import { expect, test } from '../support';
-import { download } from '../support/files';
+import { download, restoreBackup } from '../support/files';
 
 /** The name of all that the app keeps in the browser. */
 function storedNames(page: Page) {
@@ -36,4 +40,32 @@ test('Acceptance check 10: an exported CSV is handed over, and no file remains',
   );
   await expect(app.page.getByRole('progressbar', { name: 'Progress' })).toHaveCount(0);
   expect(await storedNames(app.page)).toEqual(before);
+});
+
+test('a large export’s temporary file is deleted soon after, or at the launch after a kill', async ({
+  app,
+}) => {
+  const temporary = async () =>
+    (await storedNames(app.page)).filter((name) => name?.endsWith('.zip'));
+  const photo = new Uint8Array(17 * 2 ** 20).fill(7);
+  await app.start();
+  await app.goToTab('Settings');
+  const file = test.info().outputPath('large.zip');
+  writeFileSync(
+    file,
+    (await zipOf({ 'journal.json': validJournal(), 'photos/view.jpg': photo })).bytes
+  );
+  await restoreBackup(app, [file]);
+
+  const [, exported] = Object.values(await unzip(await download(app, 'Export backup')));
+  expect(Buffer.compare(exported!, photo)).toBe(0);
+  expect(await temporary()).toHaveLength(1);
+  await app.passTime(30_000);
+  await expect.poll(temporary).toEqual([]);
+
+  await download(app, 'Export backup');
+  await app.kill();
+  await app.reopen();
+  await app.waitForToday();
+  await expect.poll(temporary).toEqual([]);
 });

@@ -124,6 +124,6 @@ export const exchange: FileExchange = {
     const leftovers = TEMPORARY_FOLDERS.map((name) => new Directory(Paths.cache, name))
       .filter(({ exists }) => exists)
       .flatMap((folder) => folder.list());
-    return () => leftovers.forEach(remove);
+    return async () => leftovers.forEach(remove);
   },
 };

@@ -1,15 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { MIME_TYPES, PRINT_QUALITY, READ_BYTES } from './formats';
+import { createDownload, findLeftovers } from './downloads';
+import { PRINT_QUALITY, READ_BYTES } from './formats';
 import type { FileExchange } from './types';
-
-const DOWNLOAD_STARTS_WITHIN_MS = 1000;
-
-function download(name: string, blob: Blob): void {
-  const href = URL.createObjectURL(blob);
-  Object.assign(document.createElement('a'), { href, download: name }).click();
-  setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
-}
 
 /** Every piece is read into the same memory. New pieces would pile up faster than they are freed. */
 async function readInto(buffer: Uint8Array, file: File): Promise<void> {
@@ -22,16 +15,9 @@ async function readInto(buffer: Uint8Array, file: File): Promise<void> {
   }
 }
 
-/** In the browser an export is only ever in memory, so nothing can be left behind. */
 export const exchange: FileExchange = {
-  create: async (name, kind) => {
-    let pieces: Blob[] = [];
-    return {
-      append: async (bytes) => void pieces.push(new Blob([bytes as Uint8Array<ArrayBuffer>])),
-      share: async () => download(name, new Blob(pieces, { type: MIME_TYPES[kind] })),
-      discard: () => void (pieces = []),
-    };
-  },
+  create: createDownload,
+  findLeftovers,
 
   print: async (_name, html) => {
     const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, inert: true });
@@ -63,17 +49,17 @@ export const exchange: FileExchange = {
     return canvas.toDataURL('image/jpeg', PRINT_QUALITY);
   },
 
+  // By default the library would also read every chosen file into memory, as base64.
   choose: async () =>
-    ((await getDocumentAsync({ multiple: true })).assets ?? []).flatMap(({ file, uri }) =>
-      file
-        ? {
-            name: file.name,
-            size: file.size,
-            readInto: (buffer: Uint8Array) => readInto(buffer, file),
-            discard: () => URL.revokeObjectURL(uri),
-          }
-        : []
+    ((await getDocumentAsync({ multiple: true, base64: false })).assets ?? []).flatMap(
+      ({ file, uri }) =>
+        file
+          ? {
+              name: file.name,
+              size: file.size,
+              readInto: (buffer: Uint8Array) => readInto(buffer, file),
+              discard: () => URL.revokeObjectURL(uri),
+            }
+          : []
     ),
-
-  findLeftovers: async () => () => {},
 };

@@ -30,5 +30,5 @@ export type FileExchange = {
   /** Empty when the user closes the chooser. */
   choose: () => Promise<ChosenFile[]>;
   /** Lists the temporary files of earlier launches. The result deletes those and no newer ones. */
-  findLeftovers: () => Promise<() => void>;
+  findLeftovers: () => Promise<() => Promise<void>>;
 };

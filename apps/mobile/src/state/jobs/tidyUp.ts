@@ -11,7 +11,7 @@ async function tidy({ journal, ports }: Services): Promise<void> {
     await expireEarlierVersions(journal, ports.photoFiles);
     await recoverPhoto(journal, ports);
   } finally {
-    deleteLeftovers();
+    await deleteLeftovers();
   }
 }
 
