@@ -22,9 +22,13 @@ export type ViewStore = StoreApi<ViewState> & {
   refresh: () => void;
 };
 
+/** After this long, a day or a session that the user went to gives way to the present one. */
+const FORGOTTEN_AFTER_MS = 60 * 60_000;
+
 export function createView(clock: Clock, dayEndsAt: () => number): ViewStore {
   let followed = momentAt(clock.now(), dayEndsAt());
   let hold = { from: 0, until: 0 };
+  let usedAt = clock.now();
   const store = createStore<ViewState>(() => ({ ...followed, today: followed.date }));
 
   function refresh(): void {
@@ -33,6 +37,7 @@ export function createView(clock: Clock, dayEndsAt: () => number): ViewStore {
     const next = { ...store.getState(), today: moment.date, smallHours: moment.smallHours };
     if (now < hold.from || now >= hold.until) {
       const turned =
+        now - usedAt >= FORGOTTEN_AFTER_MS ||
         moment.date !== followed.date ||
         (moment.session !== followed.session && next.date === moment.date);
       if (turned) Object.assign(next, { date: moment.date, session: moment.session });
@@ -43,7 +48,8 @@ export function createView(clock: Clock, dayEndsAt: () => number): ViewStore {
 
   function show(place: Partial<ViewState>): void {
     // Where the user has chosen to be, a turn that was put off no longer applies.
-    followed = momentAt(clock.now(), dayEndsAt());
+    usedAt = clock.now();
+    followed = momentAt(usedAt, dayEndsAt());
     store.setState({ today: followed.date, smallHours: followed.smallHours, ...place });
   }
 
@@ -60,7 +66,8 @@ export function createView(clock: Clock, dayEndsAt: () => number): ViewStore {
       show({ date, session });
     },
     holdFor: (milliseconds) => {
-      hold = { from: clock.now(), until: clock.now() + milliseconds };
+      usedAt = clock.now();
+      hold = { from: usedAt, until: usedAt + milliseconds };
     },
   };
 }

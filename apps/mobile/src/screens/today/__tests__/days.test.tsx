@@ -83,11 +83,14 @@ test('15:00 turns an idle screen to Night, but not one that is being typed on', 
   expectShowing('Mon, Jun 1', 'Night');
 });
 
-test('after midnight one tap finishes last night', async () => {
-  await openAt('2026-06-02T00:30');
+test('after midnight one tap finishes last night, and the morning opens on the new day', async () => {
+  const { ports } = await openAt('2026-06-02T00:30');
   await press('button', 'Finish last night');
   await settle(6000);
   expectShowing('Mon, Jun 1', 'Night');
+
+  await leaveAndReturn(ports, () => ports.clock.set('2026-06-02T07:30'));
+  expectShowing('Tue, Jun 2', 'Morning');
 });
 
 test('"Day ends at" moves today', async () => {
