@@ -108,6 +108,7 @@ export async function restoreBackup(
       await writeRecords(journal, backup, mode, recordProgress);
     });
   } finally {
-    await removeUnusedPhotos(journal, photoFiles, written);
+    // A failure here must not pass for the restore's own outcome. The next launch tries again.
+    await removeUnusedPhotos(journal, photoFiles, written).catch(() => {});
   }
 }

@@ -19,9 +19,10 @@ export const exchange: FileExchange = {
   create: createDownload,
   findLeftovers,
 
-  print: async (_name, html) => {
+  print: async (_name, html, paper) => {
     const frame = Object.assign(document.createElement('iframe'), { srcdoc: html, inert: true });
-    frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0';
+    // With no width, every letter of the book would be laid out on a line of its own.
+    frame.style.cssText = `position: fixed; width: ${paper.width}pt; height: 0; border: 0`;
     frame.ariaHidden = 'true';
     await new Promise((loaded) => {
       frame.onload = loaded;
