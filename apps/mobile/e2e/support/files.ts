@@ -32,9 +32,16 @@ export async function restoreBackup(
   mode = 'Replace',
   timeout?: number
 ) {
+  // A locator looks again only every half second, which a benchmark would count.
+  const shown = (text: string) =>
+    app.page.waitForFunction((words) => document.body.textContent!.includes(words), text, {
+      polling: 20,
+      timeout,
+    });
   await chooseBackup(app, backup);
-  await button(app, mode).click({ timeout });
-  await app.page.getByText('Backup restored').waitFor({ timeout });
+  await shown('Restore this backup?');
+  await button(app, mode).click();
+  await shown('Backup restored');
 }
 
 /** Presses "Export PDF", and opens what the app sends to the print dialog in a page of its own. */
