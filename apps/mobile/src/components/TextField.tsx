@@ -7,15 +7,13 @@ export type TextFieldProps = TextInputProps & {
   /** What a screen reader says. */
   label: string;
   invalid?: boolean;
-  /** Draws no box, for writing straight onto a card. */
-  bare?: boolean;
   ref?: Ref<TextInput>;
 };
 
 // A phone's multiline field grows by itself; a browser's has to be told.
 const GROWING = Platform.select({ web: { fieldSizing: 'content' } as TextStyle });
 
-export function TextField({ label, invalid, bare, style, ...props }: TextFieldProps): ReactElement {
+export function TextField({ label, invalid, style, ...props }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
@@ -40,7 +38,8 @@ export function TextField({ label, invalid, bare, style, ...props }: TextFieldPr
       style={[
         styles.field,
         props.multiline && GROWING,
-        bare ? styles.bare : [focused && styles.focused, invalid && styles.invalid],
+        focused && styles.focused,
+        invalid && styles.invalid,
         style,
       ]}
     />
@@ -63,12 +62,6 @@ const useStyles = themedStyles((colors) => ({
     // The border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,
-  },
-  bare: {
-    paddingHorizontal: 0,
-    borderRadius: 0,
-    borderColor: 'transparent',
-    backgroundColor: 'transparent',
   },
   focused: { borderColor: colors.accent },
   invalid: { borderColor: colors.error },

@@ -15,7 +15,6 @@ export const GLYPHS = {
   check: 0xf012c,
   'check-circle': 0xf05e0,
   'checkbox-blank-circle-outline': 0xf0130,
-  'checkbox-marked-circle-outline': 0xf0134,
   'checkbox-multiple-marked-outline': 0xf0139,
   'chevron-double-left': 0xf013d,
   'chevron-double-right': 0xf013e,
