@@ -26,3 +26,22 @@ const warm = new Promise((resolve) => {
 });
 
 self.onmessage = (event) => warm.then(() => handleMessage(event));
+
+// A full disk throws, which would unwind through SQLite in the middle of a commit. A short write
+// is a failure that it rolls back from, and the cause then goes out with its error.
+let diskError = null;
+const { write } = self.FileSystemSyncAccessHandle.prototype;
+self.FileSystemSyncAccessHandle.prototype.write = function (bytes, options) {
+  try {
+    return write.call(this, bytes, options);
+  } catch (error) {
+    diskError = error.name === 'QuotaExceededError' ? new Error('the disk is full') : error;
+    return 0;
+  }
+};
+
+const answer = self.postMessage.bind(self);
+self.postMessage = (message) => {
+  answer(message.error && diskError ? { ...message, error: diskError } : message);
+  diskError = null;
+};

@@ -23,10 +23,13 @@ declare global {
   var workerHoldsJournal: Promise<boolean> | undefined;
 }
 
-let lock: Promise<void> | undefined;
+let tried = false;
 
 export const openDatabase: OpenDatabase = async (onWaiting) => {
-  if (!(await globalThis.workerHoldsJournal)) await (lock ??= takeJournalLock(onWaiting));
+  // SQLite's worker does not recover from a failed start, so trying again takes a new page.
+  if (tried) return new Promise<never>(() => location.reload());
+  tried = true;
+  if (!(await globalThis.workerHoldsJournal)) await takeJournalLock(onWaiting);
   // Asks the browser not to evict the journal when space runs low.
   void navigator.storage.persist();
   return connect(JOURNAL_FILE, null);
