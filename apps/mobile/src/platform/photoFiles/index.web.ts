@@ -20,12 +20,28 @@ async function existing(name: string): Promise<File | null> {
   return file?.size ? file : null;
 }
 
+async function readSizes(): Promise<Map<string, number>> {
+  const sizes = new Map<string, number>();
+  for await (const [name, handle] of (await folder()).entries()) {
+    const file = await (handle as FileSystemFileHandle).getFile().catch(nullIfMissing);
+    if (file?.size) sizes.set(name, file.size);
+  }
+  return sizes;
+}
+
+/** Asking for thousands of sizes costs the browser much memory. Only this tab changes the folder. */
+let known: Promise<Map<string, number>> | undefined;
+
+/** Whoever asked for the listing has been told why it failed. */
+function noneKnown(): void {}
+
 export const photoFiles: PhotoFiles = {
   write: async (name, bytes) => {
     const handle = await (await folder()).getFileHandle(name, { create: true });
     const stream = await handle.createWritable();
     await stream.write(bytes as Uint8Array<ArrayBuffer>);
     await stream.close();
+    void known?.then((sizes) => sizes.set(name, bytes.length), noneKnown);
   },
   read: async (name) => {
     const file = await existing(name);
@@ -33,14 +49,14 @@ export const photoFiles: PhotoFiles = {
   },
   remove: async (name) => {
     await (await folder()).removeEntry(name).catch(nullIfMissing);
+    void known?.then((sizes) => sizes.delete(name), noneKnown);
   },
   list: async () => {
-    const files: { name: string; size: number }[] = [];
-    for await (const name of (await folder()).keys()) {
-      const file = await existing(name);
-      if (file) files.push({ name, size: file.size });
-    }
-    return files;
+    known ??= readSizes().catch((error: unknown) => {
+      known = undefined;
+      throw error;
+    });
+    return Array.from(await known, ([name, size]) => ({ name, size }));
   },
   open: async (name) => {
     const file = await existing(name);
