@@ -31,6 +31,8 @@ export async function exchangeWithWidgets(
 ): Promise<void> {
   async function applyInbox(): Promise<string[]> {
     const { actions, finishedFiles } = sortInbox(await widgets.readInbox());
+    // What was left open comes before what was spoken since.
+    if (actions.length > 0) await carryTodos(journal, today);
     for (const action of actions) {
       const outcome = await applyAction(journal, action, listLabel);
       if (outcome) answer(outcome);
