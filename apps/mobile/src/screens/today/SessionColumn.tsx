@@ -1,6 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Dimensions, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
@@ -22,10 +22,18 @@ type Props = {
   onReshape: () => void;
 };
 
+/** About the height that a card takes of the window, the header and the bars allowed for. */
+const ROOM_FOR_A_CARD = 220;
+
 export function SessionColumn({ date, session, titled, onEdit, onReshape }: Props): ReactElement {
   const { t } = useTranslation();
   const all = usePrompts();
   const prompts = useMemo(() => promptsOn(all, date, session), [all, date, session]);
+  // The cards below the fold follow a moment later, so the first frame costs the same for any number.
+  const drawn = useDeferredValue(
+    Infinity,
+    Math.ceil(Dimensions.get('window').height / ROOM_FOR_A_CARD)
+  );
   return (
     <View style={styles.column}>
       {titled && <SessionHeading session={session} />}
@@ -34,10 +42,12 @@ export function SessionColumn({ date, session, titled, onEdit, onReshape }: Prop
       ) : (
         <SessionProgress prompts={prompts} />
       )}
-      {prompts.map((prompt) => (
+      {prompts.slice(0, drawn).map((prompt) => (
         <PromptCard key={prompt.id} prompt={prompt} date={date} onEdit={onEdit} />
       ))}
-      <Button look="plain" icon="playlist-edit" label={t('today.reshape')} onPress={onReshape} />
+      {drawn >= prompts.length && (
+        <Button look="plain" icon="playlist-edit" label={t('today.reshape')} onPress={onReshape} />
+      )}
     </View>
   );
 }
