@@ -1,13 +1,10 @@
-import iconFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf';
-import createIconSet from '@expo/vector-icons/createIconSet';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SIZE, useColors, type Colors } from '@/theme';
 
-import { GLYPHS, type IconName } from './glyphs';
-
-const Glyph = createIconSet(GLYPHS, 'material-community', iconFont);
+import { Glyph } from './glyph/Glyph';
+import type { IconName } from './glyphs';
 
 type Props = { name: IconName; tone?: keyof Colors; size?: number };
 
