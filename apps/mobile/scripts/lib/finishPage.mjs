@@ -26,7 +26,7 @@ export function finishPage(folder, id) {
   for (const url of scripts) write(url, COMPILE_WHOLE + read(url));
 
   const plainWorker = urls().find((url) => url.includes('/worker-'));
-  const workerCode = `${COMPILE_WHOLE}${read(plainWorker)}\n;{${pageScript('sqliteWorker')}}`;
+  const workerCode = `${read(plainWorker)}\n;{${pageScript('sqliteWorker')}}`;
   const worker = plainWorker.replace(
     /\w+(?=\.js$)/,
     createHash('md5').update(workerCode).digest('hex')

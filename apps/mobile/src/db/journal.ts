@@ -35,7 +35,10 @@ export type JournalChange = { kinds: ReadonlySet<RecordKind>; fromCloud: boolean
 type Listener = (change: JournalChange) => void | Promise<void>;
 
 export type Journal = {
-  deviceId: string;
+  /** Settles once the database is open and in the present format. Reads and writes wait for it. */
+  opened: Promise<unknown>;
+  /** Known once the journal has opened. */
+  readonly deviceId: string;
   newId: () => string;
   read: <T>(work: (sql: Sql) => Promise<T>) => Promise<T>;
   /** One transaction. `work` must not call `read` or `write`, which would wait for it forever. */
@@ -107,21 +110,28 @@ async function identifyDevice(sql: Sql, newId: () => string): Promise<string> {
 }
 
 /** The one door to storage: one connection, with reads and writes taking turns in a queue. */
-export async function openJournal(sql: SqlConnection, { clock, newId }: Sources): Promise<Journal> {
-  await migrate(sql);
-  const deviceId = await identifyDevice(sql, newId);
+export function openJournal(
+  connecting: Promise<SqlConnection>,
+  { clock, newId }: Sources
+): Journal {
+  let deviceId = '';
+  const opened = connecting.then(async (sql) => {
+    await migrate(sql);
+    deviceId = await identifyDevice(sql, newId);
+    return sql;
+  });
   const listeners = new Set<Listener>();
   let queue: Promise<unknown> = Promise.resolve();
 
   function read<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    const result = queue.then(() => work(sql));
+    const result = queue.then(() => opened).then(work);
     // The caller gets the failure; the queue only needs to know that the turn is over.
     queue = result.catch(() => {});
     return result;
   }
 
   async function write<T>(work: (tx: Transaction) => Promise<T>): Promise<T> {
-    const { result, change } = await read(async () => {
+    const { result, change } = await read(async (sql) => {
       const { tx, change } = startTransaction(sql, clock.now(), deviceId);
       return { result: await inTransaction(sql, () => work(tx)), change };
     });
@@ -136,5 +146,14 @@ export async function openJournal(sql: SqlConnection, { clock, newId }: Sources)
     return () => listeners.delete(listener);
   }
 
-  return { deviceId, newId, read, write, subscribe };
+  return {
+    opened,
+    get deviceId() {
+      return deviceId;
+    },
+    newId,
+    read,
+    write,
+    subscribe,
+  };
 }

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { deferred } from '@/components/deferred';
@@ -16,11 +17,14 @@ const Welcome = deferred(
   async () => (await import('@/screens/welcome/WelcomeScreen')).WelcomeScreen
 );
 const Notices = deferred(async () => (await import('@/components/NoticeHost')).NoticeHost);
+const Stack = memo(JournalStack);
 
+/** Navigation and Today's frame are built unseen while the database opens. */
 export function OpenJournal({ services }: { services: Services }): ReactElement {
   const theme = useStore(services.settings, (settings) => settings.theme);
+  const loaded = useStore(services.page, (page) => page.loaded);
   // Prompts are never deleted by the user, so only a new journal has none.
-  const isNew = useStore(services.page, ({ prompts }) => prompts.length === 0);
+  const isNew = useStore(services.page, (page) => page.loaded && page.prompts.length === 0);
   const hasNotice = useStore(services.notices, ({ latest }) => latest !== null);
   useJobs(services);
   return (
@@ -29,7 +33,9 @@ export function OpenJournal({ services }: { services: Services }): ReactElement 
         <SystemAppearance />
         <LockGate>
           <ErrorBoundary>
-            {isNew ? <Welcome /> : <JournalStack />}
+            <View aria-hidden={!loaded} style={[styles.frame, !loaded && styles.unseen]}>
+              {isNew ? <Welcome /> : <Stack />}
+            </View>
             {hasNotice && <Notices />}
           </ErrorBoundary>
         </LockGate>
@@ -37,3 +43,8 @@ export function OpenJournal({ services }: { services: Services }): ReactElement 
     </ServicesContext>
   );
 }
+
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+});

@@ -4,12 +4,13 @@ import { NewerDatabaseError } from '@/application/journal';
 import { causeOf } from '@/domain/causes';
 import type { Ports } from '@/platform/ports';
 
-import { openServices, type Services } from './services';
+import { createServices, loadJournal, type Services } from './services';
 
 export type LaunchState =
   | { stage: 'opening' }
   | { stage: 'openElsewhere' }
   | { stage: 'newer' | 'unreadable'; cause: string }
+  /** The page says whether the journal has loaded yet. */
   | { stage: 'open'; services: Services };
 
 export type Launch = StoreApi<LaunchState> & { retry: () => void };
@@ -19,18 +20,21 @@ export function launch(ports: Ports): Launch {
   const store = createStore<LaunchState>(() => ({ stage: 'opening' }));
   const reach = (state: LaunchState): void => store.setState(state, true);
 
-  function open(): void {
+  async function open(): Promise<void> {
     reach({ stage: 'opening' });
-    openServices(ports, () => reach({ stage: 'openElsewhere' })).then(
-      (services) => reach({ stage: 'open', services }),
-      (error: unknown) =>
-        reach({
-          stage: error instanceof NewerDatabaseError ? 'newer' : 'unreadable',
-          cause: causeOf(error),
-        })
-    );
+    try {
+      const services = await createServices(ports, () => reach({ stage: 'openElsewhere' }));
+      const running = { stage: 'open', services } as const;
+      const loading = loadJournal(services);
+      reach(running);
+      await loading;
+      reach(running);
+    } catch (error) {
+      const stage = error instanceof NewerDatabaseError ? 'newer' : 'unreadable';
+      reach({ stage, cause: causeOf(error) });
+    }
   }
 
-  open();
+  void open();
   return { ...store, retry: open };
 }

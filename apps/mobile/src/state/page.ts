@@ -6,9 +6,13 @@ import { causeOf } from '@/domain/causes';
 import type { LocalDate } from '@/domain/days';
 
 /** The prompts, and the one day that Today shows. Nothing here grows with the journal. */
-export type PageState = Page & { failure: string | null };
+export type PageState = Page & { loaded: boolean; failure: string | null };
 
-export type PageStore = StoreApi<PageState> & { reload: () => Promise<void> };
+export type PageStore = StoreApi<PageState> & {
+  /** The first read, which throws what stops it. From then on the page follows the journal. */
+  load: () => Promise<void>;
+  reload: () => Promise<void>;
+};
 
 /** Keeps the old object where nothing changed, so that its card does not redraw. */
 function unlessEqual<T>(old: T | undefined, fresh: T): T {
@@ -34,19 +38,20 @@ function sharingUnchanged(old: Page, fresh: Page): Page {
 }
 
 /** The page keeps its day until the next has loaded, so no control ever shows an unloaded answer. */
-export async function loadPage(journal: Journal, wantedDate: () => LocalDate): Promise<PageStore> {
-  const first = await readPage(journal, wantedDate());
-  const store = createStore<PageState>(() => ({ ...first, failure: null }));
+export function createPage(journal: Journal, wantedDate: () => LocalDate): PageStore {
+  const empty = { prompts: [], date: wantedDate(), records: {} };
+  const store = createStore<PageState>(() => ({ ...empty, loaded: false, failure: null }));
+
+  async function read(): Promise<void> {
+    const fresh = await readPage(journal, wantedDate());
+    store.setState({ ...sharingUnchanged(store.getState(), fresh), loaded: true, failure: null });
+  }
 
   async function reload(): Promise<void> {
-    try {
-      const fresh = await readPage(journal, wantedDate());
-      store.setState({ ...sharingUnchanged(store.getState(), fresh), failure: null });
-    } catch (error) {
-      store.setState({ failure: causeOf(error) });
-    }
+    if (!store.getState().loaded) return;
+    await read().catch((error: unknown) => store.setState({ failure: causeOf(error) }));
   }
 
   journal.subscribe(reload);
-  return { ...store, reload };
+  return { ...store, load: read, reload };
 }

@@ -1,6 +1,6 @@
 import { photoInMemory } from '@/platform/photoFiles/inMemory';
 
-import { openServices, type Services } from './services';
+import { createServices, loadJournal, type Services } from './services';
 
 const opened = new WeakMap<Services, Services>();
 
@@ -9,7 +9,7 @@ export async function scratchJournalFor(services: Services): Promise<Services> {
   const { ports, settings, notices } = services;
   const scratch =
     opened.get(services) ??
-    (await openServices(
+    (await createServices(
       {
         ...ports,
         openDatabase: ports.openScratchDatabase,
@@ -19,6 +19,7 @@ export async function scratchJournalFor(services: Services): Promise<Services> {
       },
       () => {}
     ));
+  if (!opened.has(services)) await loadJournal(scratch);
   opened.set(services, scratch);
   scratch.view.backToToday();
   return { ...scratch, notices };

@@ -7,7 +7,7 @@ import { createAutosave, type Autosave } from './autosave';
 import { createDrafts, type Drafts } from './drafts';
 import { saveLastWords } from './lastWords';
 import { createNotices, type Notices } from './notices';
-import { loadPage, type PageStore } from './page';
+import { createPage, type PageStore } from './page';
 import { createSettings, type SettingsStore } from './settings';
 import { createSyncState, type SyncState } from './sync';
 import { createView, type ViewStore } from './view';
@@ -27,22 +27,23 @@ export type Services = {
   sync: SyncState;
 };
 
-/** `onWaiting` is called if another window holds the journal. */
-export async function openServices(ports: Ports, onWaiting: () => void): Promise<Services> {
-  const connecting = ports.openDatabase(onWaiting);
-  // Built while the database opens.
+/**
+ * Gives the services while the database is still opening, so that the screens' frame can be built
+ * meanwhile. `loadJournal` comes next. `onWaiting` is called if another window holds the journal.
+ */
+export async function createServices(ports: Ports, onWaiting: () => void): Promise<Services> {
+  const journal = openJournal(ports.openDatabase(onWaiting), ports);
+  // `loadJournal` reports a failure, which can come before it is called.
+  journal.opened.catch(() => {});
   const format = createFormats(ports.locale());
-  const journal = await openJournal(await connecting, ports);
-
   const notices = createNotices();
   const { settingsStorage, clock } = ports;
   const settings = createSettings(settingsStorage, await settingsStorage.load(), notices.fail);
   const appLock = createAppLock(ports, settings, notices);
   const view = createView(clock, () => settings.getState().dayEndsAt);
-  const page = await loadPage(journal, () => view.getState().date);
+  const page = createPage(journal, () => view.getState().date);
   const autosave = createAutosave(journal);
   const drafts = createDrafts(autosave, clock);
-  await saveLastWords(autosave, ports.lastWords);
   const sync = createSyncState(settings.getState().syncEnabled);
 
   settings.subscribe(view.refresh);
@@ -54,4 +55,18 @@ export async function openServices(ports: Ports, onWaiting: () => void): Promise
     if (fromCloud) drafts.reassert();
   });
   return { ports, journal, format, notices, settings, appLock, view, page, autosave, drafts, sync };
+}
+
+export async function loadJournal({
+  journal,
+  autosave,
+  ports,
+  view,
+  page,
+}: Services): Promise<void> {
+  await journal.opened;
+  await saveLastWords(autosave, ports.lastWords);
+  // Another window may have held the journal for hours.
+  view.refresh();
+  await page.load();
 }

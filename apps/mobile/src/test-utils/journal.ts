@@ -21,7 +21,8 @@ export async function testJournal({
   newId = (): string => randomUUID(),
   empty = false,
 } = {}) {
-  const journal = await openJournal(database, { clock, newId });
+  const journal = openJournal(Promise.resolve(database), { clock, newId });
+  await journal.opened;
   if (!empty) await createDefaultPrompts(journal, words);
   return { journal, clock, database };
 }

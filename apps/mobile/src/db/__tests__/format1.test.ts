@@ -20,12 +20,18 @@ function copyOf(name) {
 }
 
 const openKept = () =>
-  testJournal({ database: testDatabase(copyOf('database-format-1.db'), copyOf('database-format-1-device.db')), empty: true });
+  testJournal({
+    database: testDatabase(copyOf('database-format-1.db'), copyOf('database-format-1-device.db')),
+    empty: true,
+  });
 
 test('a database of format 1 opens whole', async () => {
   const { journal, database } = await openKept();
   const { prompts, records } = await readPage(journal, DAY);
-  const answers = prompts.map((prompt) => [prompt.label, shownValue(prompt, records[prompt.id]?.entries ?? [])]);
+  const answers = prompts.map((prompt) => [
+    prompt.label,
+    shownValue(prompt, records[prompt.id]?.entries ?? []),
+  ]);
   expect(Object.fromEntries(answers)).toEqual({
     Intentions: 'Crème brûlée 散歩 🌙',
     Gratitude: null,
@@ -46,21 +52,31 @@ test('a database of format 1 opens whole', async () => {
   });
   const named = (label) => promptNamed(journal, label);
   expect((await named('line')).removed).toBe(true);
-  expect(records[(await named('stopwatch')).id].running).toMatchObject({ accumulatedMs: 1_500_000 });
-  expect(await listEarlierVersions(journal, { prompt: await named('Gratitude'), date: DAY })).toMatchObject([{ content: 'Cleared since' }]);
+  expect(records[(await named('stopwatch')).id].running).toMatchObject({
+    accumulatedMs: 1_500_000,
+  });
+  expect(
+    await listEarlierVersions(journal, { prompt: await named('Gratitude'), date: DAY })
+  ).toMatchObject([{ content: 'Cleared since' }]);
 
   await carryTodos(journal, '2026-06-11');
-  expect((await storedDay(journal, await named('To-dos'), '2026-06-11')).items).toMatchObject([{ text: 'Oil the gate', carriedFrom: DAY }]);
+  expect((await storedDay(journal, await named('To-dos'), '2026-06-11')).items).toMatchObject([
+    { text: 'Oil the gate', carriedFrom: DAY },
+  ]);
   database.raw.close();
 });
 
 test('it ends up with the schema of a new install, so no released migration has changed', async () => {
   const schemaOf = ({ database: { raw } }) => {
     const schema = raw
-      .prepare('SELECT name, sql FROM main.sqlite_schema UNION ALL SELECT name, sql FROM device.sqlite_schema ORDER BY name')
+      .prepare(
+        'SELECT name, sql FROM main.sqlite_schema UNION ALL SELECT name, sql FROM device.sqlite_schema ORDER BY name'
+      )
       .all();
     raw.close();
     return schema;
   };
-  expect(schemaOf(await openKept())).toEqual(schemaOf(await testJournal({ database: testDatabase(':memory:', ':memory:') })));
+  expect(schemaOf(await openKept())).toEqual(
+    schemaOf(await testJournal({ database: testDatabase(':memory:', ':memory:') }))
+  );
 });

@@ -20,7 +20,8 @@ export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const styles = useStyles();
   const inFront = useIsFocused();
-  const date = useStore(page, (loaded) => loaded.date);
+  const date = useStore(page, (state) => state.date);
+  const loaded = useStore(page, (state) => state.loaded);
   const session = useStore(view, (state) => state.session);
   const wide = useIsWide();
   const chain = useMemo(
@@ -55,16 +56,17 @@ export function TodayScreen(): ReactElement {
           key={date + session}
           contentContainerStyle={[styles.page, width, styles.columns]}
         >
-          {(wide ? SESSIONS : [session]).map((shown) => (
-            <SessionColumn
-              key={shown}
-              date={date}
-              session={shown}
-              titled={wide}
-              onEdit={editPrompt}
-              onReshape={() => navigation.navigate('EditQuestions', { session: shown })}
-            />
-          ))}
+          {loaded &&
+            (wide ? SESSIONS : [session]).map((shown) => (
+              <SessionColumn
+                key={shown}
+                date={date}
+                session={shown}
+                titled={wide}
+                onEdit={editPrompt}
+                onReshape={() => navigation.navigate('EditQuestions', { session: shown })}
+              />
+            ))}
         </TypingScrollView>
       </FieldChainContext>
       {!wide && (

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { useDebouncedCallback } from 'use-debounce';
+import { useStore } from 'zustand';
 
 import type { Services } from '../services';
 import { carryForward } from './carryForward';
@@ -11,6 +12,7 @@ const AUTOSAVE_AFTER_MS = 500;
 
 export function useJobs(services: Services): void {
   const { autosave, notices } = services;
+  const loaded = useStore(services.page, (page) => page.loaded);
   const saveSoon = useDebouncedCallback(autosave.flush, AUTOSAVE_AFTER_MS);
 
   useEffect(() => {
@@ -19,6 +21,7 @@ export function useJobs(services: Services): void {
   }, [autosave, saveSoon]);
 
   useEffect(() => {
+    if (!loaded) return;
     const stops = [followClock, saveOnLeaving, carryForward].map((job) => job(services));
     let stopped = false;
     import('./later')
@@ -28,5 +31,5 @@ export function useJobs(services: Services): void {
       stopped = true;
       stopAll(...stops)();
     };
-  }, [services, notices]);
+  }, [services, notices, loaded]);
 }

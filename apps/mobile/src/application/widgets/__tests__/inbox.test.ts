@@ -72,7 +72,7 @@ test('an action is applied exactly once, wherever the app is killed', async () =
 
     clock.set('2026-06-09T08:00');
     const disk = testDatabase(database.raw.serialize());
-    const relaunched = await openJournal(disk, { clock, newId: journal.newId });
+    const relaunched = openJournal(Promise.resolve(disk), { clock, newId: journal.newId });
     await exchange({}, relaunched);
     expect(await storedValue(relaunched, tea, '2026-06-01')).toBe(2);
     const added = disk.raw.prepare('SELECT text FROM checklist_items WHERE NOT untouched').all();
