@@ -7,6 +7,16 @@ const handle = (app: App, label: string) =>
   app.page.getByRole('slider', { name: `Reorder ${label}` });
 
 async function middleOf(app: App, label: string) {
+  // The list takes drags once it has measured its rows and placed them itself.
+  await app.page.waitForFunction(
+    (grip) => {
+      let parent = grip!.parentElement;
+      while (parent && getComputedStyle(parent).position !== 'absolute')
+        parent = parent.parentElement;
+      return parent !== null && parent.clientHeight < 200;
+    },
+    await handle(app, label).elementHandle()
+  );
   await handle(app, label).hover();
   const { x, y, width, height } = (await handle(app, label).boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
@@ -16,6 +26,7 @@ async function expectOrderOnToday(app: App, labels: string[]) {
   await expect(handle(app, labels[0]!)).toHaveAttribute('aria-valuetext', /^1 of/);
   await app.reload();
   await app.waitForToday();
+  await expect(app.page.getByRole('group')).toHaveCount(labels.length);
   const cards = await app.page.getByRole('group').all();
   expect(await Promise.all(cards.map((card) => card.getAttribute('aria-label')))).toEqual(labels);
 }

@@ -34,7 +34,7 @@ test("applies the fixture's actions in time order, whatever order the files have
   expect(await storedValue(journal, reading, '2026-06-01')).toBe(1_890_000);
   const startedAt = Date.parse('2026-06-02T07:00Z');
   expect(run).toEqual({ date: '2026-06-02', startedAt, accumulatedMs: 0 });
-  expect(await texts('2026-06-02')).toEqual(['Buy stamps']);
+  expect(await texts('2026-06-02')).toEqual(['Oil the gate', 'Buy stamps']);
 });
 
 test('an action is applied exactly once, wherever the app is killed', async () => {
