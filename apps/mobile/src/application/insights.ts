@@ -28,7 +28,8 @@ export async function readInsights(
 
   async function marksOf(prompt: Prompt, doneDays: number[] = []): Promise<PromptMarks> {
     const isNew = momentAt(prompt.createdAt, dayEndsAt).date > range.from;
-    const firstDay = isNew ? await firstDayOf(journal, prompt, dayEndsAt) : -Infinity;
+    const firstDay =
+      isNew || prompt.type === 'task' ? await firstDayOf(journal, prompt, dayEndsAt) : -Infinity;
     // A question is asked every day, whatever rule it had while it was a task.
     const schedule = prompt.type === 'task' ? prompt : { ...prompt, repeat: null, pastRepeats: [] };
     return { prompt, marks: recentMarks({ firstDay, doneDays, isDueOn: dueTest(schedule) }, last) };

@@ -1,6 +1,10 @@
 import type { Journal } from '@/db/journal';
 import { readStoredSeries } from '@/db/repositories/series';
-import { readFirstAnswerDate, readWrittenDays } from '@/db/repositories/writtenDays';
+import {
+  readFirstAnswerDate,
+  readLastDateBeforeTicks,
+  readWrittenDays,
+} from '@/db/repositories/writtenDays';
 import { dayNumber, momentAt, type DateRange, type LocalDate } from '@/domain/days';
 import type { Prompt } from '@/domain/records';
 import { dueTest } from '@/domain/repeat';
@@ -17,14 +21,21 @@ export async function answerSeries(
   return shownSeries(prompt, await journal.read((sql) => readStoredSeries(sql, prompt, range)));
 }
 
-/** The day number of a prompt's creation or first answer, whichever is earlier. */
+/**
+ * The day number of a prompt's creation or first answer, whichever is earlier. A task has missed
+ * none of the days on which it was still another kind of question.
+ */
 export async function firstDayOf(
   journal: Journal,
-  { id, createdAt }: Prompt,
+  { id, type, createdAt }: Prompt,
   dayEndsAt: number
 ): Promise<number> {
   const created = momentAt(createdAt, dayEndsAt).date;
-  return dayNumber(await journal.read((sql) => readFirstAnswerDate(sql, id, created)));
+  return journal.read(async (sql) => {
+    const asOther = type === 'task' ? await readLastDateBeforeTicks(sql, id) : null;
+    if (asOther !== null) return dayNumber(asOther) + 1;
+    return dayNumber(await readFirstAnswerDate(sql, id, created));
+  });
 }
 
 /** Makes a reader of what charts and Patterns show: answers and, for a task, its missed days. */

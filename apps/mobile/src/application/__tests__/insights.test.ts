@@ -212,3 +212,16 @@ test('Patterns is worked out again only after a change or on a new day', async (
   await journal.write((tx) => tx.save({ prompts: [{ ...mood, removed: true }] }));
   expect(await look(TODAY)).toEqual([[], true]);
 });
+
+test('a question that became a task has not missed the days before', async () => {
+  const { journal } = await testJournal();
+  const paragraph = await givenPrompt(journal, 'paragraph', madeOn(ago(40)));
+  await answerOn(journal, paragraph, daysAgo(3, 40), 'Stretched a little');
+  const task: Prompt = { ...paragraph, type: 'task', repeat: dailyFrom(ago(2)) };
+  await journal.write((tx) => tx.save({ prompts: [task] }));
+  await answerOn(journal, task, [ago(2)], true);
+  await answerOn(journal, await promptNamed(journal, 'Mood'), [ago(1)], 3);
+
+  expect(await valuesOf(journal, task)).toEqual({ [ago(2)]: 1, [ago(1)]: 0 });
+  expect(await rateOf(journal, task)).toEqual({ done: 1, due: 2 });
+});

@@ -79,3 +79,14 @@ export function readFirstAnswerDate(
     [promptId, latest]
   );
 }
+
+/** Of a prompt that became a task: the last day answered in its old form, before the first tick. */
+export function readLastDateBeforeTicks(sql: Sql, promptId: string): Promise<LocalDate | null> {
+  const answers = 'FROM entries WHERE promptId = ?1 AND NOT deleted';
+  return selectJson(
+    sql,
+    `SELECT json_quote(max(date)) ${answers}
+     AND date < ifnull((SELECT min(date) ${answers} AND type IN ('task', 'yesNo')), ?2)`,
+    [promptId, ALL_TIME.to]
+  );
+}
