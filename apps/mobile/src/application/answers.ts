@@ -7,7 +7,7 @@ import type { LocalDate } from '@/domain/days';
 import type { EarlierVersion } from '@/domain/earlierVersions';
 import { entryId } from '@/domain/ids';
 import { TYPE_RULES } from '@/domain/promptTypes';
-import type { AnswerValue, Entry, Prompt, RecordSet, Stamp } from '@/domain/records';
+import type { AnswerValue, Entry, Prompt, UnstampedSet, Stamp } from '@/domain/records';
 
 export type Undo = () => Promise<void>;
 
@@ -115,7 +115,7 @@ export async function retireContent(
   slot: Slot,
   entries: readonly Entry[],
   reason: EarlierVersion['reason']
-): Promise<RecordSet['photos']> {
+): Promise<UnstampedSet['photos']> {
   const photos = [];
   for (const { type, value } of entries) {
     if (typeof value !== 'string') continue;
@@ -133,7 +133,7 @@ export async function retireContent(
 
 export async function clearAnswer(journal: Journal, slot: Slot): Promise<Undo> {
   const { prompt, date } = slot;
-  const cleared = await journal.write(async (tx): Promise<RecordSet> => {
+  const cleared = await journal.write(async (tx): Promise<UnstampedSet> => {
     const { entries: stored, items, running } = await readPromptDay(tx, prompt.id, date);
     const entries = editableEntries(prompt, stored);
     const checklistItems = prompt.type === 'checklist' ? items : [];

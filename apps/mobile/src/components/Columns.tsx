@@ -1,15 +1,11 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { SIZE, SPACE } from '@/theme';
-
-export function useTwoColumns(): boolean {
-  return useWindowDimensions().width >= SIZE.twoColumns;
-}
+import { SPACE, useIsWide } from '@/theme';
 
 /** Its children stand side by side on a tablet, and one under the other on a phone. */
 export function Columns({ children }: { children: ReactNode }): ReactElement {
-  const beside = useTwoColumns();
+  const beside = useIsWide();
   return (
     <View style={beside ? styles.beside : styles.stack}>
       {Children.toArray(children).map((child, index) => (

@@ -1,7 +1,7 @@
 import {
   OLDEST,
   type RecordKind,
-  type RecordSet,
+  type UnstampedSet,
   type Stamp,
   type StampedSet,
 } from '@/domain/records';
@@ -18,13 +18,13 @@ import { restamp, upsert, type OnConflict } from './upsert';
 export type Transaction = Sql & {
   now: number;
   /** An edit: it outdates whatever is stored. */
-  save: (records: RecordSet) => Promise<void>;
+  save: (records: UnstampedSet) => Promise<void>;
   /** An edit that leaves tombstones without content. */
-  erase: (records: RecordSet) => Promise<void>;
+  erase: (records: UnstampedSet) => Promise<void>;
   /** An edit that keeps stored records as they are, so that they outdate other devices' edits. */
   renew: (kind: RecordKind, ids: readonly string[]) => Promise<void>;
   /** What the app makes by itself: as old as can be, and only where nothing is stored. */
-  seed: (records: RecordSet) => Promise<void>;
+  seed: (records: UnstampedSet) => Promise<void>;
   /** Keeps the later of each record. What came from the cloud is not sent back to it. */
   merge: (records: StampedSet, from: 'cloud' | 'file') => Promise<void>;
 };
@@ -57,7 +57,7 @@ function startTransaction(
   let revision: number | undefined;
 
   async function put(
-    records: RecordSet,
+    records: UnstampedSet,
     onConflict: OnConflict,
     stamp: (kind: RecordKind) => Partial<Stamp>,
     fromCloud = false

@@ -120,7 +120,7 @@ export type Stamp = { updatedAt: number; deviceId: string; deleted: boolean };
 export type Stamped<T> = T & Stamp;
 
 /** Records to write. The write path stamps them. */
-export type RecordSet = { [Kind in RecordKind]?: RecordTypes[Kind][] };
+export type UnstampedSet = { [Kind in RecordKind]?: RecordTypes[Kind][] };
 
 /** Records as stored, synced and backed up, tombstones included. */
 export type StampedSet = { [Kind in RecordKind]?: Stamped<RecordTypes[Kind]>[] };

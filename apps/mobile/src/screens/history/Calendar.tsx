@@ -7,7 +7,6 @@ import type { Journal } from '@/application/journal';
 import { writtenDays } from '@/application/streaks';
 import { Button } from '@/components/Button';
 import { WrappingRow } from '@/components/Chip';
-import { useTwoColumns } from '@/components/Columns';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadFailure } from '@/components/LoadFailure';
 import { MonthGrid } from '@/components/MonthGrid';
@@ -16,7 +15,7 @@ import { writtenMonths, type WrittenMonth } from '@/domain/calendar';
 import type { LocalDate } from '@/domain/days';
 import { useServices, useToday } from '@/state/context';
 import { useJournalQuery } from '@/state/useLoaded';
-import { SPACE } from '@/theme';
+import { SPACE, useIsWide } from '@/theme';
 
 /** Written days are read this many at a time, as the calendar is scrolled. */
 const DAYS_AT_ONCE = 400;
@@ -64,7 +63,7 @@ function NothingWritten(): ReactElement {
 
 export function Calendar({ onOpenDay }: Props): ReactElement | null {
   const today = useToday();
-  const columns = useTwoColumns() ? 2 : 1;
+  const columns = useIsWide() ? 2 : 1;
   const [limit, setLimit] = useState(DAYS_AT_ONCE);
   const load = useCallback(
     async (journal: Journal) => {

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Columns, useTwoColumns } from '@/components/Columns';
+import { Columns } from '@/components/Columns';
 import { Message } from '@/components/Message';
 import { Screen } from '@/components/Screen';
 import { SessionSwitch } from '@/components/SessionSwitch';
 import { TextField } from '@/components/TextField';
 import type { Prompt, PromptDefinition } from '@/domain/records';
 import { FIELDS } from '@/fields';
-import { SPACE } from '@/theme';
+import { SPACE, useIsWide } from '@/theme';
 
 import { FOOTER_WIDTH } from '../footerWidth';
 import { EditorQuestion } from './EditorQuestion';
@@ -99,7 +99,7 @@ export function PromptEditor({ stored, definition, onBack }: Props): ReactElemen
 
   return (
     <Screen
-      wide={useTwoColumns()}
+      wide={useIsWide()}
       title={t(stored ? 'card.editQuestion' : 'editor.newTitle')}
       onBack={onBack}
       footer={footer}

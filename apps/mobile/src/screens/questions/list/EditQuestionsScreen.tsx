@@ -6,12 +6,12 @@ import Animated, { useAnimatedRef } from 'react-native-reanimated';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Columns, useTwoColumns } from '@/components/Columns';
+import { Columns } from '@/components/Columns';
 import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SESSIONS } from '@/domain/days';
 import type { StackScreenProps } from '@/screens/routes';
-import { SPACE } from '@/theme';
+import { SPACE, useIsWide } from '@/theme';
 
 import { FOOTER_WIDTH } from '../footerWidth';
 import { TypeSheet } from '../TypeSheet';
@@ -27,7 +27,7 @@ export function EditQuestionsScreen({
   return (
     <Screen
       fixed
-      wide={useTwoColumns()}
+      wide={useIsWide()}
       title={t('today.editQuestions')}
       onBack={navigation.goBack}
       footer={
