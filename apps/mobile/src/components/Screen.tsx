@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SIZE, SPACE, themedStyles } from '@/theme';
+import { SIZE, SPACE, themedStyles, useIsWide } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { AboveKeyboard } from './keyboard/AboveKeyboard';
@@ -52,7 +52,7 @@ export function Screen({
   const { bottom } = useSafeAreaInsets();
   // On a tab, the tab bar keeps the content off the home bar.
   const foot = { paddingBottom: SPACE.lg + (onBack ? bottom : 0) };
-  const column = [styles.column, wide && styles.wide];
+  const column = [styles.column, useIsWide() && wide && styles.wide];
   return (
     <ScreenFrame>
       <View style={[column, styles.header]}>

@@ -10,7 +10,7 @@ import { SessionSwitch } from '@/components/SessionSwitch';
 import { TextField } from '@/components/TextField';
 import type { Prompt, PromptDefinition } from '@/domain/records';
 import { FIELDS } from '@/fields';
-import { SPACE, useIsWide } from '@/theme';
+import { SPACE } from '@/theme';
 
 import { FOOTER_WIDTH } from '../footerWidth';
 import { EditorQuestion } from './EditorQuestion';
@@ -99,7 +99,7 @@ export function PromptEditor({ stored, definition, onBack }: Props): ReactElemen
 
   return (
     <Screen
-      wide={useIsWide()}
+      wide
       title={t(stored ? 'card.editQuestion' : 'editor.newTitle')}
       onBack={onBack}
       footer={footer}

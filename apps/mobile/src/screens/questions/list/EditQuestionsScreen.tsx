@@ -11,7 +11,7 @@ import { Row } from '@/components/Row';
 import { Screen } from '@/components/Screen';
 import { SESSIONS } from '@/domain/days';
 import type { StackScreenProps } from '@/screens/routes';
-import { SPACE, useIsWide } from '@/theme';
+import { SPACE } from '@/theme';
 
 import { FOOTER_WIDTH } from '../footerWidth';
 import { TypeSheet } from '../TypeSheet';
@@ -27,7 +27,7 @@ export function EditQuestionsScreen({
   return (
     <Screen
       fixed
-      wide={useIsWide()}
+      wide
       title={t('today.editQuestions')}
       onBack={navigation.goBack}
       footer={
